@@ -1,0 +1,58 @@
+// A zone with daylight saving exposes date arithmetic that assumes 24-hour days.
+process.env.TZ = "America/New_York";
+
+const NODE_DIRECTORIES = ["core", "relay", "dev/server"];
+
+const ESM_PACKAGES = ["@exodus/bytes", "d3-", "internmap", "feedsmith", "entities"];
+
+const REACT_NATIVE_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify/flash-list",
+];
+
+const sharedOptions = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/ios", "/dist/.*package.json"],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      transform: {
+        "\\.[jt]s$": [
+          "babel-jest",
+          {
+            configFile: false,
+            presets: ["@babel/preset-typescript"],
+            plugins: [
+              "@babel/plugin-transform-export-namespace-from",
+              "@babel/plugin-transform-modules-commonjs",
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+    },
+    {
+      ...sharedOptions,
+      displayName: "ios",
+      preset: "jest-expo/ios",
+      resolver: "react-native-reanimated/jest/resolver",
+      testMatch: ["<rootDir>/**/__tests__/**/*.test.{ts,tsx}"],
+      testPathIgnorePatterns: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+      transformIgnorePatterns: [
+        `/node_modules/(?!${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join("|")})`,
+        "/node_modules/@react-native/babel-preset/",
+      ],
+    },
+  ],
+};
