@@ -1,8 +1,19 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { MINUTE_MS } from "../time/clock";
+import { getLocalDate } from "../time/localDay";
 
 /** Formats `timeMs` as 24-hour hh:mm at `tzOffsetMin` minutes east of UTC. */
 export function formatClockTime(timeMs: number, tzOffsetMin: number): string {
   return new Date(timeMs + tzOffsetMin * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** Formats `timeMs` as hh:mm, preceded by the date if it is not on the day of `nowMs`. */
+export function formatRecentTime(timeMs: number, nowMs: number, tzOffsetMin: number): string {
+  const localDate = getLocalDate(timeMs, tzOffsetMin);
+  const clockTime = formatClockTime(timeMs, tzOffsetMin);
+  if (localDate === getLocalDate(nowMs, tzOffsetMin)) return clockTime;
+  return `${format(parseISO(localDate), "MMM d")}, ${clockTime}`;
 }
 
 /** Formats a duration as m:ss. */

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import { getToneColors, type Tone } from "@/constants/tones";
+import { useAppTheme } from "@/hooks/useAppTheme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  icon: IconName;
+  text: string;
+  /** Shown at the end. With `onPress`, it names the action. */
+  detail?: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+export function Banner({
+  icon,
+  text,
+  detail,
+  tone = "warning",
+  onPress,
+}: BannerProps): ReactElement {
+  const { backgroundColor } = getToneColors(useAppTheme(), tone);
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container accessible onPress={onPress} style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} size={18} tone={tone} />
+      <AppText variant="label" weight="medium" tone={tone} style={styles.text}>
+        {text}
+      </AppText>
+      {detail && (
+        <AppText variant="label" tone={tone} style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
+      {onPress && <Icon name="chevron-right" size={18} tone={tone} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+  },
+  text: { flex: 1 },
+  detail: { maxWidth: "45%", textAlign: "right" },
+});

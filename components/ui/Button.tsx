@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { BUTTON_HEIGHT, CONTROL_RADIUS, MIN_TOUCH_SIZE } from "@/constants/layout";
+import type { AppTheme } from "@/constants/theme";
+import { getToneColors } from "@/constants/tones";
+import { useAppTheme } from "@/hooks/useAppTheme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+type ButtonMode = "filled" | "tonal" | "text" | "destructive";
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  mode?: ButtonMode;
+  icon?: IconName;
+  /** A 44 pt pill, for use inside cards and rows. */
+  isCompact?: boolean;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getModeColors(
+  theme: AppTheme,
+  mode: ButtonMode,
+): { color: string; backgroundColor?: string } {
+  switch (mode) {
+    case "filled":
+      return { color: theme.colors.onPrimary, backgroundColor: theme.colors.primary };
+    case "tonal":
+      return getToneColors(theme, "primary");
+    case "destructive":
+      return getToneColors(theme, "loss");
+    case "text":
+      return { color: theme.colors.primary };
+  }
+}
+
+export function Button({
+  label,
+  onPress,
+  mode = "filled",
+  icon,
+  isCompact,
+  isLoading,
+  isDisabled,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactElement {
+  const { color, backgroundColor } = getModeColors(useAppTheme(), mode);
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        { backgroundColor },
+        isCompact && styles.compact,
+        mode === "text" && styles.text,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator color={color} />}
+      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+      <AppText variant="title" isCentered style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    borderRadius: CONTROL_RADIUS,
+    paddingHorizontal: 18,
+    paddingVertical: 6,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+  },
+  compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 16 },
+  text: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Visible while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive = true,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel}>
+        <View role="alertdialog" aria-label={title} style={styles.content}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText tone="muted">{message}</AppText>
+          <View style={styles.actions}>
+            <Button
+              mode={isDestructive ? "destructive" : "filled"}
+              label={confirmLabel}
+              onPress={onConfirm}
+            />
+            <Button mode="text" label={cancelLabel} onPress={onCancel} />
+          </View>
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: 22, paddingBottom: 12, gap: 8 },
+  actions: { marginTop: 12, gap: 4 },
+});
