@@ -9,3 +9,17 @@ export interface ReceivedPush {
   collapseId?: string;
   payload: { aps: Record<string, unknown>; body?: unknown };
 }
+
+export const FAULT_TARGETS = ["coinbase", "yahoo", "relay", "apns"] as const;
+export type FaultTarget = (typeof FAULT_TARGETS)[number];
+
+/** The conditions that the development server shares with the simulated phone. */
+export interface ServerState {
+  clockOffsetMs: number;
+  isAirplaneMode: boolean;
+  faults: Record<FaultTarget, Fault>;
+}
+
+/** A message on the control WebSocket. */
+export type ServerEvent =
+  { type: "state"; state: ServerState } | { type: "push"; push: ReceivedPush };

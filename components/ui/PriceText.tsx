@@ -27,7 +27,10 @@ export function PriceText({ price, ...textProps }: PriceTextProps): ReactElement
     previousPrice.current = price;
     if (sign === 0) return;
     tint.set(
-      withSequence(withTiming(sign, { duration: 0 }), withTiming(0, { duration: TINT_DURATION_MS })),
+      withSequence(
+        withTiming(sign, { duration: 0 }),
+        withTiming(0, { duration: TINT_DURATION_MS }),
+      ),
     );
   }, [price, tint]);
 

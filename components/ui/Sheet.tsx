@@ -1,4 +1,10 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from "react";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from "react";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Portal } from "react-native-paper";
@@ -79,7 +85,13 @@ export function Sheet({
                 <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                   {title}
                 </AppText>
-                <CircleButton icon="close" label="Close" size={34} tone="muted" onPress={requestClose} />
+                <CircleButton
+                  icon="close"
+                  label="Close"
+                  size={34}
+                  tone="muted"
+                  onPress={requestClose}
+                />
               </View>
             </View>
           </GestureDetector>

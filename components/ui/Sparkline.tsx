@@ -44,7 +44,13 @@ export const Sparkline = memo(function Sparkline({
           strokeDasharray="1.5 3"
         />
       )}
-      <Path d={geometry.linePath} fill="none" stroke={color} strokeWidth={1.6} strokeLinejoin="round" />
+      <Path
+        d={geometry.linePath}
+        fill="none"
+        stroke={color}
+        strokeWidth={1.6}
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 });

@@ -11,7 +11,13 @@ interface TabHeaderProps extends PropsWithChildren {
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

@@ -26,7 +26,7 @@ export interface Persistence {
   status: StoreApi<{ hasWriteError: boolean }>;
   /** Creates a store whose whole state is saved on every change once `hydrateStores` succeeds. */
   createPersistedStore<State>(definition: StoreDefinition<State>): PersistedStore<State>;
-  /** Loads every store. If any entry is unreadable, it returns those and enables no writes. */
+  /** Loads every store, once. If any entry is unreadable, it returns those and enables no writes. */
   hydrateStores(): Promise<UnreadableEntry[]>;
   discardEntries(entries: UnreadableEntry[]): Promise<void>;
   /** Replaces several states, all or none, even if the app is killed meanwhile. */
@@ -44,6 +44,8 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     if (status.getState().hasWriteError === isSaved) status.setState({ hasWriteError: !isSaved });
   });
   let isHydrated = false;
+  // The UI and the background task can both ask for hydration.
+  let pendingHydration: Promise<UnreadableEntry[]> | null = null;
 
   async function finishInterruptedReplacement(): Promise<void> {
     const stagingText = await storage.getItem(STAGING_KEY);
@@ -64,6 +66,13 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     } catch (error) {
       return isCache ? [] : [{ key, text, isNewerVersion: error instanceof NewerVersionError }];
     }
+  }
+
+  async function hydrateAllStores(): Promise<UnreadableEntry[]> {
+    await finishInterruptedReplacement();
+    const unreadableEntries = (await Promise.all(stores.map(hydrateStore))).flat();
+    isHydrated = unreadableEntries.length === 0;
+    return unreadableEntries;
   }
 
   async function replaceStates(statesByKey: Record<string, unknown>): Promise<void> {
@@ -94,11 +103,12 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
       return store;
     },
 
-    async hydrateStores() {
-      await finishInterruptedReplacement();
-      const unreadableEntries = (await Promise.all(stores.map(hydrateStore))).flat();
-      isHydrated = unreadableEntries.length === 0;
-      return unreadableEntries;
+    hydrateStores() {
+      if (isHydrated) return Promise.resolve([]);
+      pendingHydration ??= hydrateAllStores().finally(() => {
+        pendingHydration = null;
+      });
+      return pendingHydration;
     },
 
     async discardEntries(entries) {

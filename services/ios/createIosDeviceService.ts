@@ -1,0 +1,42 @@
+import NetInfo from "@react-native-community/netinfo";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { modelId } from "expo-device";
+import { openSettings, openURL } from "expo-linking";
+import { getLocales } from "expo-localization";
+import { Share } from "react-native";
+import { distinctUntilChanged, Observable, startWith } from "rxjs";
+import type { DeviceService } from "../deviceService";
+import { observeAppState } from "./observeAppState";
+
+/** Combines the language with the Region setting, which decides the number format. */
+function getFormatLocale(): string {
+  const [{ languageCode, regionCode, languageTag }] = getLocales();
+  return languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
+}
+
+export function createIosDeviceService(): DeviceService {
+  // NetInfo's reachability probe would contact a third party's server.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const isConnected$ = new Observable<boolean>((subscriber) =>
+    NetInfo.addEventListener(({ isConnected }) => subscriber.next(isConnected !== false)),
+  );
+
+  return {
+    appVersion: Constants.expoConfig?.version ?? "",
+    locale: getFormatLocale(),
+    isActive$: observeAppState((state) => state !== "background"),
+    isObscured$: observeAppState((state) => state !== "active"),
+    isOnline$: isConnected$.pipe(startWith(true), distinctUntilChanged()),
+    getModelId: () => modelId,
+    getTzOffsetMin: (timeMs) => 0 - new Date(timeMs).getTimezoneOffset(),
+    createUuid: randomUUID,
+    openSystemSettings: openSettings,
+    async openUrl(url) {
+      await openURL(url);
+    },
+    async shareUrl(url) {
+      await Share.share({ url });
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { Persistence } from "./persistence/createPersistence";
+import { createPreferencesStore } from "./preferences/preferencesStore";
+import { createQuoteCacheStore } from "./quotes/quoteCacheStore";
+import { createQuotesStore } from "./quotes/quotesStore";
+import { createRecentSearchesStore } from "./search/recentSearchesStore";
+import { createToastStore } from "./shell/toastStore";
+import { createWatchlistStore } from "./watchlist/watchlistStore";
+
+export type Stores = ReturnType<typeof createStores>;
+
+export function createStores(persistence: Persistence) {
+  return {
+    preferences: createPreferencesStore(persistence),
+    watchlist: createWatchlistStore(persistence),
+    recentSearches: createRecentSearchesStore(persistence),
+    quotes: createQuotesStore(),
+    quoteCache: createQuoteCacheStore(persistence),
+    toast: createToastStore(),
+  };
+}

@@ -1,0 +1,45 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Quote } from "@/core/prices/quote";
+
+interface QuotesState {
+  quotesById: Record<string, Quote>;
+  /** Tickers that mounted screens need, as one list for each screen. */
+  retainedTickerIds: string[][];
+  isOnline: boolean;
+  /** True for the first seconds in the foreground, while an old price is not yet a failure. */
+  isConnecting: boolean;
+}
+
+export interface QuotesStore extends StoreApi<QuotesState> {
+  /** Replaces the given quotes in one update, and does nothing for an empty list. */
+  applyQuotes(quotes: Quote[]): void;
+  /** Streams `tickerIds` until the returned function is called. */
+  retainTickers(tickerIds: string[]): () => void;
+}
+
+export function createQuotesStore(): QuotesStore {
+  const store = createStore<QuotesState>(() => ({
+    quotesById: {},
+    retainedTickerIds: [],
+    isOnline: true,
+    isConnecting: true,
+  }));
+  return {
+    ...store,
+
+    applyQuotes(quotes) {
+      if (quotes.length === 0) return;
+      const quotesById = { ...store.getState().quotesById };
+      for (const quote of quotes) quotesById[quote.tickerId] = quote;
+      store.setState({ quotesById });
+    },
+
+    retainTickers(tickerIds) {
+      store.setState((state) => ({ retainedTickerIds: [...state.retainedTickerIds, tickerIds] }));
+      return () =>
+        store.setState((state) => ({
+          retainedTickerIds: state.retainedTickerIds.filter((ids) => ids !== tickerIds),
+        }));
+    },
+  };
+}

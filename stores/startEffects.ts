@@ -1,0 +1,12 @@
+import { Subscription } from "rxjs";
+import { startWriteRetry } from "./persistence/startWriteRetry";
+import type { Runtime } from "./runtime";
+
+const EFFECTS: ((runtime: Runtime) => Subscription)[] = [startWriteRetry];
+
+/** Connects the stores to the services. The stores must be hydrated. */
+export function startEffects(runtime: Runtime): Subscription {
+  const subscription = new Subscription();
+  for (const startEffect of EFFECTS) subscription.add(startEffect(runtime));
+  return subscription;
+}
