@@ -38,3 +38,7 @@ export function getSourceId(tickerId: string): SourceId {
 export function getProviderSymbol(tickerId: string): string {
   return tickerId.slice(tickerId.indexOf(":") + 1);
 }
+
+export function isTickerIdOfSource(tickerId: string, source: SourceId): boolean {
+  return getSourceId(tickerId) === source && tickerIdSchema.safeParse(tickerId).success;
+}
