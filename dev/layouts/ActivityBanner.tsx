@@ -5,7 +5,7 @@ import { type DisplayedActivity, evaluateActivity, MAX_BANNER_SIZE } from "./lay
 import { BoxView } from "./swiftui/BoxView";
 import { layOutTree } from "./swiftui/layOutTree";
 import { findModifier, type LayoutNode } from "./swiftui/layoutNode";
-import { useClockTime } from "./useClockTime";
+import { useClockTime } from "./useClockValue";
 
 interface ActivityBannerProps {
   phone: SimulatedPhone;

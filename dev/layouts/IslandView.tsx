@@ -9,7 +9,7 @@ import {
   layOutExpandedIsland,
 } from "./layOutActivity";
 import { BoxView } from "./swiftui/BoxView";
-import { useClockTime } from "./useClockTime";
+import { useClockTime } from "./useClockValue";
 
 const EXPANSION_DURATION_MS = 8000;
 const EXPANDED_CORNER_RADIUS = 44;

@@ -1,21 +1,14 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ComponentProps, ReactElement } from "react";
 import { Pressable, StyleSheet, Text, type TextStyle, View } from "react-native";
+import { FONT_FAMILIES } from "@/constants/typography";
 import type { Box, Content, Environment } from "./box";
 import { ChartView } from "./ChartView";
 import { LINE_HEIGHT_EM } from "./layOutText";
 import { LETTER_SPACING_EM } from "./measureText";
 
-const FONT_BY_WEIGHT = {
-  regular: "Inter-Regular",
-  medium: "Inter-Medium",
-  semibold: "Inter-SemiBold",
-  bold: "Inter-Bold",
-};
-
 const ICON_BY_SF_SYMBOL: Record<string, ComponentProps<typeof MaterialCommunityIcons>["name"]> = {
   "bolt.fill": "lightning-bolt",
-  "chart.xyaxis.line": "chart-line",
   clock: "clock-outline",
   "icloud.slash": "cloud-off-outline",
   "moon.fill": "moon-waning-crescent",
@@ -33,7 +26,7 @@ function getTextStyle({ fontSize, fontWeight, color, textAlignment }: Environmen
   return {
     color,
     fontSize,
-    fontFamily: FONT_BY_WEIGHT[fontWeight],
+    fontFamily: FONT_FAMILIES[fontWeight],
     letterSpacing: fontSize * LETTER_SPACING_EM,
     lineHeight: fontSize * LINE_HEIGHT_EM,
     textAlign: textAlignment === "center" ? "center" : "left",

@@ -2,7 +2,13 @@ import { applyModifier, type LayOutView } from "./applyModifier";
 import { alignBoxes, type Box, type Environment, type Size } from "./box";
 import { layOutStack } from "./layOutStack";
 import { LINE_HEIGHT_EM, layOutText } from "./layOutText";
-import { findModifier, flattenNodes, getChildNodes, type LayoutNode } from "./layoutNode";
+import {
+  convertToCssGradient,
+  findModifier,
+  flattenNodes,
+  getChildNodes,
+  type LayoutNode,
+} from "./layoutNode";
 
 const PROGRESS_BAR_HEIGHT = 4;
 const ACCESSORY_BACKGROUND_COLOR = "#FFFFFF2E";
@@ -13,12 +19,10 @@ function overlayBoxes(boxes: Box[], alignment?: string): Box {
   return alignBoxes(boxes, { width, height }, alignment);
 }
 
-/** Returns a Mask's content, a vertical gradient, as a CSS image. */
 function getMaskImage(mask: LayoutNode): string | undefined {
-  const style = flattenNodes(mask)
-    .map((node) => findModifier(node, "foregroundStyle")?.style)
-    .find((candidate) => candidate?.type === "linearGradient");
-  return style && `linear-gradient(${style.colors.join(", ")})`;
+  return flattenNodes(mask)
+    .map((node) => convertToCssGradient(findModifier(node, "foregroundStyle")?.style))
+    .find(Boolean);
 }
 
 function getRemainingFraction({ props }: LayoutNode, nowMs: number): number {

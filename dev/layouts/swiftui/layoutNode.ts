@@ -1,7 +1,13 @@
 import type { FontWeight } from "@/widgets/layoutGlobals";
 
 export type ShapeStyle =
-  { type: "color"; color: string } | { type: "linearGradient"; colors: string[] };
+  | { type: "color"; color: string }
+  | {
+      type: "linearGradient";
+      colors: string[];
+      startPoint: { y: number };
+      endPoint: { y: number };
+    };
 
 export interface FrameParameters {
   width?: number;
@@ -93,4 +99,11 @@ export function findWidgetUrl(node: LayoutNode): string | undefined {
 
 export function getStyleColor(style: ShapeStyle): string | undefined {
   return style.type === "color" ? style.color : undefined;
+}
+
+/** Converts a vertical gradient of two colors. Any other style gives undefined. */
+export function convertToCssGradient(style: ShapeStyle | undefined): string | undefined {
+  if (style?.type !== "linearGradient") return undefined;
+  const { colors, startPoint, endPoint } = style;
+  return `linear-gradient(${colors[0]} ${startPoint.y * 100}%, ${colors[1]} ${endPoint.y * 100}%)`;
 }

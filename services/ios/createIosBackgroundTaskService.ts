@@ -6,7 +6,7 @@ const TASK_NAME = "refresh-widgets";
 /** The shortest interval that iOS accepts. It usually waits longer. */
 const MINIMUM_INTERVAL_MIN = 15;
 
-export function createBackgroundTaskService(): BackgroundTaskService {
+export function createIosBackgroundTaskService(): BackgroundTaskService {
   return {
     defineRefreshTask(refresh) {
       defineTask(TASK_NAME, () =>

@@ -10,7 +10,7 @@ function convertEntries<Props extends object>(
   return entries.map(({ displayAt, props }) => ({ date: new Date(displayAt), props }));
 }
 
-export function createWidgetService(): WidgetService {
+export function createIosWidgetService(): WidgetService {
   return {
     writeSnapshot({ timelines, symbolOptions }) {
       const options = [FIRST_TICKER_OPTION, ...symbolOptions];
