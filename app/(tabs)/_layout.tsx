@@ -40,7 +40,9 @@ export default function TabLayout(): ReactElement {
           options={{
             title,
             tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ color }) => <Icon name={icon} size={25} color={color} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={25} tone={focused ? "primary" : "muted"} />
+            ),
           }}
         />
       ))}

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
-import type { ColorValue } from "react-native";
+
 import { getToneColors, type Tone } from "@/constants/tones";
 import { useAppTheme } from "@/hooks/useAppTheme";
 
@@ -13,7 +13,7 @@ interface IconProps {
   size?: number;
   tone?: Tone;
   /** Overrides `tone`. */
-  color?: ColorValue;
+  color?: string;
 }
 
 export function Icon({ name, size = 22, tone = "default", color }: IconProps): ReactElement {

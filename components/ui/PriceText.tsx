@@ -25,7 +25,7 @@ export function PriceText({ price, ...textProps }: PriceTextProps): ReactElement
   useEffect(() => {
     const sign = Math.sign(price - previousPrice.current);
     previousPrice.current = price;
-    if (sign === 0) return;
+    if (!sign) return;
     tint.set(
       withSequence(
         withTiming(sign, { duration: 0 }),

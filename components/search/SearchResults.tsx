@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { EmptyState } from "@/components/ui/EmptyState";
+import type { Ticker } from "@/core/prices/ticker";
+import { useTickerSearch } from "@/hooks/useTickerSearch";
+import { ResultGroup } from "./ResultGroup";
+
+interface SearchResultsProps {
+  query: string;
+  renderTicker: (ticker: Ticker) => ReactNode;
+}
+
+export function SearchResults({ query, renderTicker }: SearchResultsProps): ReactElement {
+  const cryptoSearch = useTickerSearch("crypto", query);
+  const marketSearch = useTickerSearch("market", query);
+  const hasNoMatch = [cryptoSearch, marketSearch].every(
+    ({ status, tickers }) => status === "loaded" && tickers.length === 0,
+  );
+
+  if (hasNoMatch) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="No results"
+        message={`Nothing matches “${query}”. Check the spelling, or try a symbol such as AAPL or BTC.`}
+      />
+    );
+  }
+  return (
+    <>
+      <ResultGroup
+        title="Crypto"
+        failureText="Crypto results unavailable"
+        search={cryptoSearch}
+        renderTicker={renderTicker}
+      />
+      <ResultGroup
+        title="Stocks & more"
+        failureText="Stock results unavailable"
+        search={marketSearch}
+        renderTicker={renderTicker}
+      />
+    </>
+  );
+}
