@@ -3,7 +3,15 @@ process.env.TZ = "America/New_York";
 
 const NODE_DIRECTORIES = ["core", "relay", "dev/server"];
 
-const ESM_PACKAGES = ["@exodus/bytes", "d3-", "internmap", "feedsmith", "entities"];
+const ESM_PACKAGES = [
+  "@exodus/bytes",
+  "d3-",
+  "internmap",
+  "feedsmith",
+  "entities",
+  "p-queue",
+  "p-timeout",
+];
 
 const REACT_NATIVE_PACKAGES = [
   "react-native",
