@@ -138,8 +138,8 @@ export function TickerLayout(
 
   if (family === "accessoryInline") {
     // An inline widget cannot dim, so it always states the time.
-    const text = `${ticker.compactSymbol} ${ticker.compactPrice} ${ticker.compactChange} ${ticker.time}`;
-    return <Text modifiers={root}>{text.trim()}</Text>;
+    const time = ticker.time && ` · ${ticker.time}`;
+    return <Text modifiers={root}>{`${ticker.compactSymbol} ${ticker.compactPrice}${time}`}</Text>;
   }
   if (family === "accessoryCircular") {
     return renderCircle([

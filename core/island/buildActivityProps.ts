@@ -1,6 +1,7 @@
 import { buildDeepLink, getArticlePath, getTickerPath } from "../deepLinks";
 import type { DecimalSeparator } from "../format/decimalSeparator";
 import { formatClockTime } from "../format/formatTime";
+import { isQuoteStale } from "../prices/isQuoteStale";
 import { type Quote, STALE_AFTER_MS } from "../prices/quote";
 import type { ActivityProps, ActivityTicker, FeaturedTicker, TickerStatus } from "./activityProps";
 import { formatActivityQuote } from "./formatActivityQuote";
@@ -31,8 +32,8 @@ export interface ActivityInput {
 
 function getTickerStatus(quote: Quote | undefined, nowMs: number): TickerStatus {
   if (!quote) return "noPrice";
+  if (quote.stale || isQuoteStale(quote, nowMs)) return "stale";
   if (quote.isMarketClosed) return "closed";
-  if (quote.stale || nowMs - quote.updatedAt >= STALE_AFTER_MS) return "stale";
   return quote.delayMin > 0 ? "delayed" : "live";
 }
 
