@@ -1,0 +1,17 @@
+const MAX_URL_LENGTH = 2048;
+
+/** Resolves `text` against `baseUrl`. Returns null unless the result is an http or https URL. */
+export function parseWebUrl(text: string, baseUrl?: string): URL | null {
+  if (text.length > MAX_URL_LENGTH) return null;
+  try {
+    const url = new URL(text, baseUrl);
+    return url.protocol === "http:" || url.protocol === "https:" ? url : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Returns the host of the absolute URL `url` without "www.". */
+export function getSiteName(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, "");
+}
