@@ -1,0 +1,92 @@
+import { MINUTE_MS } from "@/core/time/clock";
+import { BTC, buildRegistration, ETH } from "./support/fixtures";
+import { setUpEnvironment } from "./support/setUpEnvironment";
+import { register } from "./support/startTestEnvironment";
+import { waitUntil } from "./support/waitUntil";
+
+const BTC_RULE = { symbol: BTC, thresholdPct: 1, windowMin: 5 };
+
+const environment = setUpEnvironment();
+
+/** Holds the price at `fromPrice` for longer than any window, and then moves it to `toPrice`. */
+function stepPrice(tickerId, fromPrice, toPrice) {
+  environment.market.setPrice(tickerId, fromPrice);
+  environment.clock.advance(250 * MINUTE_MS);
+  environment.market.setPrice(tickerId, toPrice);
+}
+
+async function registerRule(relay, rule) {
+  const registration = buildRegistration({ alerts: [rule] });
+  await register(relay, registration);
+  return registration;
+}
+
+async function waitForEmptyOutboxes() {
+  const statement = "SELECT FROM registrations WHERE outbox <> '[]'";
+  await waitUntil(async () => (await environment.query(statement)).length === 0);
+}
+
+/** A notification to a new device proves that `relay` has evaluated every rule on BTC. */
+async function waitForEvaluation(relay) {
+  const { pushToken } = await registerRule(relay, { ...BTC_RULE, windowMin: 60 });
+  await environment.waitForPush(pushToken, 1);
+  await waitForEmptyOutboxes();
+}
+
+it("names ETH, −3.50%, 15 min and $1,930.00 for a fall from 2000 to 1930", async () => {
+  stepPrice(ETH, 2000, 1930);
+  const rule = { symbol: ETH, thresholdPct: 3, windowMin: 15 };
+  const { pushToken } = await registerRule(await environment.startRelay(), rule);
+
+  expect(await environment.waitForPush(pushToken, 1)).toMatchObject({
+    pushType: "alert",
+    priority: 10,
+    payload: {
+      aps: {
+        alert: { title: "ETH −3.50% in 15 min", body: "Now $1,930.00, down from $2,000.00." },
+        "interruption-level": "time-sensitive",
+        "thread-id": ETH,
+      },
+      body: { type: "alert", tickerId: ETH },
+    },
+  });
+});
+
+it("notifies once for a 1.2% jump when the app registers again 2 min later", async () => {
+  stepPrice(BTC, 80_000, 80_960);
+  const relay = await environment.startRelay();
+  const registration = await registerRule(relay, BTC_RULE);
+  await environment.waitForPush(registration.pushToken, 1);
+
+  environment.clock.advance(2 * MINUTE_MS);
+  await register(relay, { ...registration, revision: 2, alerts: [] });
+  const response = await register(relay, { ...registration, revision: 3 });
+  await waitForEvaluation(relay);
+
+  expect(environment.getPushes(registration.pushToken)).toHaveLength(1);
+  expect(Object.keys(response.lastFiredAtByRule)).toEqual(["crypto:BTC|1|5"]);
+});
+
+it("fires a 240-minute rule from backfilled candles right after a start", async () => {
+  stepPrice(BTC, 80_000, 84_000);
+  environment.clock.advance(235 * MINUTE_MS);
+  const rule = { symbol: BTC, thresholdPct: 5, windowMin: 240 };
+  const { pushToken } = await registerRule(await environment.startRelay(), rule);
+
+  const { payload } = await environment.waitForPush(pushToken, 1);
+  expect(payload.aps.alert.title).toBe("BTC +5.00% in 240 min");
+});
+
+it("retries a failed send with the same collapse id", async () => {
+  stepPrice(BTC, 80_000, 82_000);
+  environment.apns.setRefusal(() =>
+    environment.exchanges.length === 0 ? { status: 500, reason: "InternalServerError" } : undefined,
+  );
+  const { pushToken } = await registerRule(await environment.startRelay(), BTC_RULE);
+  await environment.waitForPush(pushToken, 1);
+  await waitForEmptyOutboxes();
+
+  const [first, second, ...others] = environment.getExchanges(pushToken);
+  expect([first.status, second.status, others]).toEqual([500, 200, []]);
+  expect(second.push.collapseId).toBe(first.push.collapseId);
+});

@@ -1,0 +1,44 @@
+import type { Registration } from "@/core/island/registration";
+
+export type ApnsEnvironment = Registration["apnsEnvironment"];
+
+export interface ApnsEndpoint {
+  host: string;
+  port: number;
+  keyId: string;
+  /** The content of the .p8 file. */
+  privateKey: string;
+  /** Replaces the system's certificate authorities. */
+  caCertificate?: string;
+}
+
+export interface ApnsConfig {
+  teamId: string;
+  bundleId: string;
+  /** Registrations for an environment without an endpoint are refused. */
+  endpoints: Partial<Record<ApnsEnvironment, ApnsEndpoint>>;
+  /** HTTP/2 connections per environment. */
+  connectionCount: number;
+}
+
+export interface NewsFeed {
+  id: string;
+  title: string;
+  url: string;
+  breakingSignal?: "feed" | "titlePrefix";
+}
+
+export interface RelayConfig {
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  databaseUrl: string;
+  apns: ApnsConfig;
+  providers: { coinbaseUrl: string; coinbaseWebSocketUrl: string; yahooUrl: string };
+  /** Only feeds with a `breakingSignal` are polled. */
+  newsFeeds: readonly NewsFeed[];
+  /** The limit for one client address, in one relay process. */
+  maxRequestsPerMinute: number;
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
+}

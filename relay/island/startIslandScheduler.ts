@@ -1,0 +1,113 @@
+import { inArray, lte } from "drizzle-orm";
+import type { ApnsClient } from "@/relay/apns/createApnsClient";
+import type { Push } from "@/relay/apns/push";
+import { modifyRegistrations } from "@/relay/database/modifyRegistrations";
+import { registrations } from "@/relay/database/schema";
+import {
+  applyPushOutcome,
+  type IslandPushResult,
+  isWorthRecording,
+} from "@/relay/island/applyPushOutcome";
+import { buildSessionColumns, SESSION_COLUMNS } from "@/relay/island/islandSession";
+import { type IslandQuotes, planIslandPush } from "@/relay/island/planIslandPush";
+import { describeError } from "@/relay/runtime/describeError";
+import type { RelayContext } from "@/relay/runtime/relayContext";
+import { type Loop, startLoop } from "@/relay/runtime/startLoop";
+
+const INTERVAL_MS = 200;
+const BATCH_SIZE = 500;
+/** Above this many unanswered pushes, due rows wait in the database, for any relay process. */
+export const MAX_PENDING_PUSHES = 2 * BATCH_SIZE;
+
+interface Claim extends Omit<IslandPushResult, "outcome"> {
+  deviceId: string;
+  push: Push;
+}
+
+/**
+ * Sends the pushes of running islands. A claim commits the next push time before anything is sent,
+ * so a crash loses one update and never repeats one.
+ */
+export function startIslandScheduler(
+  { clock, database, logger, counters }: RelayContext,
+  apns: ApnsClient,
+  quotes: IslandQuotes,
+): Loop {
+  const pendingSends = new Set<Promise<void>>();
+  let resultsByDeviceId = new Map<string, IslandPushResult[]>();
+
+  async function claimDuePushes(): Promise<{ claims: Claim[]; rowCount: number }> {
+    const claims: Claim[] = [];
+    const rows = await modifyRegistrations(database, {
+      read: ["apnsEnvironment", "islandView", "islandSession"],
+      write: SESSION_COLUMNS,
+      where: lte(registrations.nextPushAt, clock.getNowMs()),
+      claimOrder: registrations.nextPushAt,
+      limit: BATCH_SIZE,
+      modify({ deviceId, apnsEnvironment: environment, islandView, islandSession: before }) {
+        if (!before?.token) return buildSessionColumns(before, islandView);
+        const { session, push } = planIslandPush(before, islandView, quotes, clock.getNowMs());
+        if (push) {
+          const { token } = before;
+          claims.push({ deviceId, before, after: session, push: { environment, token, ...push } });
+        }
+        return buildSessionColumns(session, islandView);
+      },
+    });
+    return { claims, rowCount: rows.length };
+  }
+
+  function sendClaim({ deviceId, before, after, push }: Claim): void {
+    const send = apns.sendPush(push).then((outcome) => {
+      pendingSends.delete(send);
+      const result = { before, after, outcome };
+      if (!isWorthRecording(result)) return;
+      resultsByDeviceId.set(deviceId, [...(resultsByDeviceId.get(deviceId) ?? []), result]);
+    });
+    pendingSends.add(send);
+  }
+
+  // Results that fail to be written are discarded: the next push produces them again.
+  async function recordResults(): Promise<void> {
+    if (resultsByDeviceId.size === 0) return;
+    const batch = resultsByDeviceId;
+    resultsByDeviceId = new Map();
+    await modifyRegistrations(database, {
+      read: ["islandView", "islandSession"],
+      write: SESSION_COLUMNS,
+      where: inArray(registrations.deviceId, [...batch.keys()]),
+      limit: batch.size,
+      modify({ deviceId, islandView, islandSession }) {
+        if (!islandSession) return undefined;
+        const session = (batch.get(deviceId) ?? []).reduce(
+          (current, result) => applyPushOutcome(current, result, clock.getNowMs()),
+          islandSession,
+        );
+        return buildSessionColumns(session, islandView);
+      },
+    });
+  }
+
+  async function runIteration(): Promise<boolean> {
+    await recordResults();
+    if (pendingSends.size + BATCH_SIZE > MAX_PENDING_PUSHES) {
+      counters.increment("island.backpressureWaits");
+      return false;
+    }
+    const { claims, rowCount } = await claimDuePushes();
+    for (const claim of claims) sendClaim(claim);
+    counters.increment("island.pushes", claims.length);
+    return rowCount === BATCH_SIZE;
+  }
+
+  const loop = startLoop({ name: "island", intervalMs: INTERVAL_MS, logger, runIteration });
+  return {
+    async stop() {
+      await loop.stop();
+      await Promise.all(pendingSends);
+      await recordResults().catch((error) => {
+        logger.error({ error: describeError(error) }, "push results were not recorded");
+      });
+    },
+  };
+}
