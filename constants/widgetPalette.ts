@@ -10,11 +10,14 @@ const MONOCHROME: WidgetColors = {
   accent: "#FFFFFFB8",
   separator: "#FFFFFF2E",
   byDirection: { up: MONOCHROME_CHANGE, down: MONOCHROME_CHANGE, flat: MONOCHROME_CHANGE },
+  dimmedChange: MONOCHROME_CHANGE,
 };
 
 function getWidgetColors(colorTheme: ColorTheme, colorScheme: ColorScheme): WidgetColors {
   const base = BASE_ROLES[colorScheme];
   const { primary, primaryContainer } = PALETTES[colorTheme][colorScheme];
+  // Opaque dark containers clash with the tinted background.
+  const isDark = colorScheme === "dark";
   return {
     background: [primaryContainer, base.surface],
     text: base.onSurface,
@@ -22,10 +25,11 @@ function getWidgetColors(colorTheme: ColorTheme, colorScheme: ColorScheme): Widg
     accent: primary,
     separator: base.outlineVariant,
     byDirection: {
-      up: { text: base.gain, container: base.gainContainer },
-      down: { text: base.loss, container: base.lossContainer },
+      up: { text: base.gain, container: isDark ? `${base.gain}26` : base.gainContainer },
+      down: { text: base.loss, container: isDark ? `${base.loss}26` : base.lossContainer },
       flat: { text: base.onSurfaceVariant, container: base.surfaceVariant },
     },
+    dimmedChange: { text: base.onSurface, container: base.surfaceVariant },
   };
 }
 

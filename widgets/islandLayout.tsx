@@ -15,20 +15,14 @@ export function IslandLayout(
 ): LiveActivityLayout {
   "widget";
   // A Live Activity is not told its color scheme, so it is always dark.
-  const colors = { text: "#F1F3F8", secondary: "#98A1B3", accent: "#A3C9FF", warning: "#FFC966" };
+  const colors = { text: "#F1F3F8", secondary: "#98A1B3", accent: "#A3C9FF", warning: "#FFC861" };
   const colorByDirection = { up: "#3DDC84", down: "#FF7A73", flat: colors.secondary };
-  const notes = {
-    closed: { icon: "moon.fill", label: "Closed" },
-    delayed: { icon: "clock", label: "Delayed" },
-  } as const;
   const { featured, pillMode } = props;
   const others = props.tickers.filter((_, index) => index !== featured.index);
   const link = widgetURL(props.url);
   const fillWidth = frame({ maxWidth: Infinity, alignment: "leading" });
   const card = [fillWidth, padding({ all: 14 }), activityBackgroundTint("#10141B"), link];
 
-  const getNote = (status: TickerStatus) =>
-    status === "closed" || status === "delayed" ? notes[status] : undefined;
   const isDimmed = ({ status }: ActivityTicker): boolean =>
     status === "stale" || (environment.isStale === true && status !== "closed");
   const getDimming = (ticker: ActivityTicker) => opacity(isDimmed(ticker) ? 0.55 : 1);
@@ -48,6 +42,14 @@ export function IslandLayout(
   const renderCaption = (text: string, size: number, color = colors.secondary) => (
     <Text modifiers={getTextStyle(size, "regular", color).concat(layoutPriority(-1))}>{text}</Text>
   );
+  const renderNoteIcon = (status: TickerStatus) =>
+    (status === "closed" || status === "delayed") && (
+      <Image
+        systemName={status === "closed" ? "moon.fill" : "clock"}
+        size={8}
+        color={colors.secondary}
+      />
+    );
   const renderBadge = (text: string, size: number, color: string) => {
     const fill = background(`${color}2B`, shapes.roundedRectangle({ cornerRadius: size * 0.6 }));
     const inset = padding({ horizontal: size * 0.6, vertical: size * 0.25 });
@@ -57,15 +59,16 @@ export function IslandLayout(
   // A takeover that outlives its stale date yields to the dimmed prices.
   if (props.news && !environment.isStale) {
     const { title, source } = props.news;
-    const bolt = <Image systemName="bolt.fill" size={15} color="#FF7A73" modifiers={[link]} />;
+    const bolt = <Image systemName="bolt.fill" size={15} color={colorByDirection.down} />;
+    const inset = [padding({ horizontal: 4 }), link];
     const badge = renderBadge("Breaking", 12, colorByDirection.down);
     const renderHeadline = (size: number) => (
       <Text modifiers={getTextStyle(size, "semibold", colors.text, 3)}>{title}</Text>
     );
     return {
-      compactLeading: bolt,
-      compactTrailing: renderText("News", 14, "semibold"),
-      minimal: bolt,
+      compactLeading: <HStack modifiers={inset}>{bolt}</HStack>,
+      compactTrailing: <HStack modifiers={inset}>{renderText("News", 14, "semibold")}</HStack>,
+      minimal: <HStack modifiers={inset}>{bolt}</HStack>,
       expandedLeading: badge,
       expandedTrailing: renderText(source, 13, "regular", colors.secondary),
       expandedBottom: <HStack modifiers={[fillWidth, link]}>{renderHeadline(17)}</HStack>,
@@ -79,7 +82,7 @@ export function IslandLayout(
         </VStack>
       ),
       bannerSmall: (
-        <HStack spacing={6} modifiers={[padding({ all: 8 })]}>
+        <HStack spacing={6} modifiers={[padding({ all: 8 }), link]}>
           {bolt}
           {renderHeadline(13)}
         </HStack>
@@ -89,13 +92,13 @@ export function IslandLayout(
 
   const hasPrice = featured.status !== "noPrice";
   const isFeaturedStale = hasPrice && isDimmed(featured);
-  const featuredNote = getNote(featured.status);
+  const isClosed = featured.status === "closed";
   const changeColor = getChangeColor(featured);
   const dimming = getDimming(featured);
   const updatedAt = new Date(featured.updatedAt);
 
   // iOS drives the bar and the age, so both stay true when no update arrives.
-  const freshnessBar = hasPrice && featured.status !== "closed" && (
+  const freshnessBar = hasPrice && (
     <ProgressView
       timerInterval={{ lower: updatedAt, upper: new Date(featured.staleAt) }}
       modifiers={[
@@ -109,20 +112,21 @@ export function IslandLayout(
   );
   const ageInterval = { lower: updatedAt, upper: new Date(featured.updatedAt + 86_400_000) };
 
-  function renderStatus(): ReactElement {
+  function renderStatus(stalePrefix: string): ReactElement {
     if (!hasPrice) return renderCaption("Waiting for a price", 11);
     if (isFeaturedStale || environment.isStale) {
       return (
         <HStack spacing={4}>
           <Image systemName="icloud.slash" size={11} color={colors.warning} />
-          {renderCaption(`Not live · last price ${featured.time}`, 11, colors.warning)}
+          {renderCaption(`${stalePrefix} ${featured.time}`, 11, colors.warning)}
         </HStack>
       );
     }
-    if (featured.status === "closed") return renderCaption("Market closed", 11);
+    if (isClosed) return renderCaption("Market closed", 11);
     return (
       <Text modifiers={getTextStyle(11, "regular", colors.secondary)}>
-        Updated <Text timerInterval={ageInterval} countsDown={false} /> ago
+        {featured.status === "delayed" ? "Delayed · " : "Updated "}
+        <Text timerInterval={ageInterval} countsDown={false} /> ago
       </Text>
     );
   }
@@ -132,7 +136,6 @@ export function IslandLayout(
       x: index / (featured.points.length - 1),
       y,
     }));
-    if (data.length === 0) return <Spacer minLength={0} />;
     // The invisible rule gives both charts the same y-domain.
     const top = { x: "top", y: 100, color: "#00000000" };
     const baseline = { x: "open", y: featured.baseline, color: `${colors.secondary}80` };
@@ -150,7 +153,7 @@ export function IslandLayout(
       ruleStyle: { lineWidth: 1, dashArray: [2, 3] },
     };
     return (
-      <ZStack modifiers={[frame({ minWidth: 48, maxWidth: Infinity }), frame({ height: 30 })]}>
+      <ZStack modifiers={[frame({ minWidth: 48, maxWidth: 132 }), frame({ height: 24 })]}>
         <Mask>
           <Chart {...chart} type="area" referenceLines={[top]} areaStyle={{ color: changeColor }} />
           <Mask.Content>
@@ -167,7 +170,6 @@ export function IslandLayout(
   }
 
   function renderColumn(ticker: ActivityTicker, index: number): ReactElement {
-    const note = getNote(ticker.status);
     return (
       <VStack
         key={index}
@@ -177,7 +179,7 @@ export function IslandLayout(
       >
         <HStack spacing={3}>
           {renderText(ticker.symbol, 12, "semibold")}
-          {note && <Image systemName={note.icon} size={8} color={colors.secondary} />}
+          {renderNoteIcon(ticker.status)}
         </HStack>
         {renderText(ticker.price, 12, "regular")}
         {renderText(ticker.time ?? ticker.change, 12, "semibold", getChangeColor(ticker))}
@@ -185,18 +187,16 @@ export function IslandLayout(
     );
   }
 
-  const legend = [notes.closed, notes.delayed]
-    .filter((note) => props.tickers.some(({ status }) => getNote(status) === note))
-    .map((note) => (
-      <HStack key={note.label} spacing={3} modifiers={[layoutPriority(1)]}>
-        <Image systemName={note.icon} size={8} color={colors.secondary} />
-        {renderCaption(note.label, 11)}
+  const renderLegend = (status: TickerStatus, label: string) =>
+    others.some((ticker) => ticker.status === status) && (
+      <HStack spacing={3} modifiers={[layoutPriority(1)]}>
+        {renderNoteIcon(status)}
+        {renderCaption(label, 11)}
       </HStack>
-    ));
+    );
   const heading = (
     <HStack alignment="firstTextBaseline" spacing={5} modifiers={[dimming]}>
       {renderText(featured.symbol, 15, "bold")}
-      {featuredNote && <Image systemName={featuredNote.icon} size={10} color={colors.secondary} />}
       {featured.name !== featured.symbol && renderCaption(featured.name, 13)}
     </HStack>
   );
@@ -204,15 +204,17 @@ export function IslandLayout(
     <HStack modifiers={[dimming]}>{renderBadge(featured.change, 13, changeColor)}</HStack>
   );
   const details = (
-    <VStack alignment="leading" spacing={5}>
-      <HStack spacing={18} modifiers={[dimming]}>
+    <VStack alignment="leading" spacing={6}>
+      <HStack spacing={0} modifiers={[dimming]}>
         <HStack modifiers={[layoutPriority(1)]}>{renderText(featured.price, 28, "bold")}</HStack>
-        {renderSparkline()}
+        <Spacer minLength={16} />
+        {featured.points.length > 0 && renderSparkline()}
       </HStack>
       {others.length > 0 && <HStack spacing={6}>{others.map(renderColumn)}</HStack>}
       <HStack spacing={8}>
-        <HStack modifiers={[fillWidth]}>{renderStatus()}</HStack>
-        {legend}
+        <HStack modifiers={[fillWidth]}>{renderStatus("Not live · last price")}</HStack>
+        {renderLegend("closed", "Closed")}
+        {renderLegend("delayed", "Delayed")}
       </HStack>
     </VStack>
   );
@@ -227,9 +229,11 @@ export function IslandLayout(
   return {
     compactLeading: (
       <VStack alignment="leading" spacing={1} modifiers={[padding({ leading: 4 }), dimming, link]}>
-        {renderText(featured.compactSymbol, featuredNote ? 12 : 14, "semibold")}
-        {featuredNote && renderText(featuredNote.label, 9, "medium", colors.secondary)}
-        {freshnessBar}
+        {renderText(featured.compactSymbol, 14, "semibold")}
+        <HStack spacing={3}>
+          {isClosed ? renderText("Closed", 10, "medium", colors.secondary) : freshnessBar}
+          {!isClosed && renderNoteIcon(featured.status)}
+        </HStack>
       </VStack>
     ),
     compactTrailing: (
@@ -243,7 +247,7 @@ export function IslandLayout(
       </VStack>
     ),
     minimal: (
-      <VStack spacing={0} modifiers={[dimming, link]}>
+      <VStack spacing={0} modifiers={[padding({ horizontal: 3 }), dimming, link]}>
         {renderText(featured.compactSymbol, 10, "bold")}
         {renderText(minimalLine.text, 9, "semibold", minimalLine.color)}
       </VStack>
@@ -265,12 +269,9 @@ export function IslandLayout(
         <HStack spacing={6} modifiers={[dimming]}>
           {renderText(featured.compactSymbol, 13, "bold")}
           {renderText(featured.compactChange, 13, "semibold", changeColor)}
-          {featuredNote && (
-            <Image systemName={featuredNote.icon} size={9} color={colors.secondary} />
-          )}
         </HStack>
         <HStack modifiers={[dimming]}>{renderText(featured.price, 20, "bold")}</HStack>
-        {renderStatus()}
+        {renderStatus("Not live ·")}
       </VStack>
     ),
   };

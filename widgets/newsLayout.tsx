@@ -70,18 +70,20 @@ export function NewsLayout(props: NewsWidgetProps, environment: WidgetEnvironmen
     );
   }
 
+  if (isAccessory) {
+    return (
+      <VStack alignment="leading" spacing={1} modifiers={root}>
+        {renderByline(latest, 11)}
+        {renderText(latest.title, 13, "semibold", colors.text, 3)}
+      </VStack>
+    );
+  }
   if (showsLatestOnly) {
     return (
-      <VStack alignment="leading" spacing={isAccessory ? 1 : 4} modifiers={root}>
+      <VStack alignment="leading" spacing={0} modifiers={root}>
+        {renderText(latest.title, 16, "semibold", colors.text, 5)}
+        <Spacer minLength={4} />
         {renderByline(latest, 11)}
-        {renderText(
-          latest.title,
-          isAccessory ? 13 : 15,
-          "semibold",
-          colors.text,
-          isAccessory ? 3 : 6,
-        )}
-        {!isAccessory && <Spacer minLength={0} />}
       </VStack>
     );
   }
@@ -103,7 +105,7 @@ export function NewsLayout(props: NewsWidgetProps, environment: WidgetEnvironmen
   ]);
   return (
     <VStack alignment="leading" spacing={0} modifiers={root}>
-      {isLarge && renderText("Latest news", 15, "bold", colors.text)}
+      {isLarge && renderText("Latest news", 15, "bold", colors.accent)}
       {rows}
       <Spacer minLength={0} />
     </VStack>

@@ -78,9 +78,9 @@ export function TickerLayout(
   }
 
   const ticker = selection;
-  const changeColors = colors.byDirection[ticker.isDimmed ? "flat" : ticker.direction];
+  const changeColors = ticker.isDimmed ? colors.dimmedChange : colors.byDirection[ticker.direction];
   const renderDimmable = (view: ReactElement) => (
-    <HStack modifiers={[opacity(ticker.isDimmed ? 0.55 : 1)]}>{view}</HStack>
+    <HStack modifiers={[opacity(ticker.isDimmed ? 0.6 : 1)]}>{view}</HStack>
   );
   const renderPrice = (size: number) => renderDimmable(renderText(ticker.price, size, "bold"));
   const renderChange = (size: number) =>
@@ -172,7 +172,7 @@ export function TickerLayout(
     symbol,
     name,
     <Spacer key="gap" minLength={0} />,
-    badge,
+    ticker.updatedAt > 0 && badge,
     renderPrice(26),
     caption,
   ];
@@ -202,7 +202,7 @@ export function TickerLayout(
       renderRow(label, value),
     ]);
     return (
-      <HStack spacing={16} modifiers={root}>
+      <HStack spacing={22} modifiers={root}>
         <VStack alignment="leading" spacing={2} modifiers={[fill]}>
           {summary}
         </VStack>
@@ -226,13 +226,12 @@ export function TickerLayout(
   return (
     <VStack alignment="leading" spacing={2} modifiers={root}>
       {renderRow(symbol, badge)}
-      {name}
+      {renderRow(name, caption)}
       {renderPrice(36)}
       {renderChart()}
-      <HStack spacing={10} modifiers={[padding({ vertical: 6 })]}>
+      <HStack spacing={10} modifiers={[padding({ top: 8 })]}>
         {columns}
       </HStack>
-      {caption}
     </VStack>
   );
 }

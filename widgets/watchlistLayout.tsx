@@ -54,14 +54,16 @@ export function WatchlistLayout(
   }
 
   const getChangeColors = (ticker: WidgetTicker) =>
-    colors.byDirection[ticker.isDimmed ? "flat" : ticker.direction];
-  const getDimming = (ticker: WidgetTicker) => opacity(ticker.isDimmed ? 0.55 : 1);
+    ticker.isDimmed ? colors.dimmedChange : colors.byDirection[ticker.direction];
+  const getDimming = (ticker: WidgetTicker) => opacity(ticker.isDimmed ? 0.6 : 1);
   const renderChange = (ticker: WidgetTicker, size: number) =>
     renderText(ticker.compactChange, size, "semibold", getChangeColors(ticker).text);
 
   function renderSparkline(ticker: WidgetTicker): ReactElement {
     const color = getChangeColors(ticker).text;
-    const data = ticker.points.map((y, index) => ({ x: index / (ticker.points.length - 1), y }));
+    // Every second point, ending with the last, is enough at this width.
+    const points = ticker.points.filter((_, index, all) => (all.length - index) % 2 === 1);
+    const data = points.map((y, index) => ({ x: index / (points.length - 1), y }));
     const chart = {
       data,
       showGrid: false,
@@ -104,14 +106,14 @@ export function WatchlistLayout(
 
   function renderSmallRow(ticker: WidgetTicker): ReactElement {
     return (
-      <HStack key={ticker.id} spacing={2} modifiers={[frame({ maxHeight: 37 })]}>
+      <HStack key={ticker.id} spacing={3} modifiers={[frame({ maxHeight: 37 })]}>
         <VStack alignment="leading" spacing={0}>
           {renderText(ticker.compactSymbol, 14, "bold")}
           {ticker.note !== "" && renderText(ticker.note, 10, "regular", colors.secondary)}
         </VStack>
         <Spacer minLength={0} />
         <VStack alignment="trailing" spacing={0} modifiers={[getDimming(ticker)]}>
-          {renderText(ticker.compactPrice, 14, "medium")}
+          {renderText(ticker.price, 14, "medium")}
           {renderChange(ticker, 11)}
         </VStack>
       </HStack>
@@ -119,7 +121,8 @@ export function WatchlistLayout(
   }
 
   function renderWideRow(ticker: WidgetTicker): ReactElement {
-    const detail = ticker.note || ticker.name;
+    const showsName = isLarge && ticker.name !== ticker.symbol;
+    const detail = ticker.note || (showsName ? ticker.name : "");
     const badgeFill = background(
       getChangeColors(ticker).container,
       shapes.roundedRectangle({ cornerRadius: 7 }),
@@ -134,10 +137,10 @@ export function WatchlistLayout(
             modifiers={[frame({ maxWidth: Infinity, alignment: "leading" })]}
           >
             {renderText(ticker.compactSymbol, 15, "bold")}
-            {renderText(detail, 11, "regular", colors.secondary)}
+            {detail !== "" && renderText(detail, 11, "regular", colors.secondary)}
           </VStack>
           <HStack spacing={7} modifiers={[getDimming(ticker), layoutPriority(1)]}>
-            {ticker.points.length > 0 && renderSparkline(ticker)}
+            {ticker.points.length > 2 && renderSparkline(ticker)}
             <HStack modifiers={[frame({ width: 86, alignment: "trailing" })]}>
               {renderText(ticker.price, 15, "medium")}
             </HStack>

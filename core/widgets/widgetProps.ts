@@ -5,6 +5,11 @@ import type { ScaledSparkline } from "./scaleSparkline";
 
 export type WidgetName = keyof WidgetPropsByName;
 
+interface ChangeColors {
+  text: string;
+  container: string;
+}
+
 export interface WidgetColors {
   /** The top and bottom stops of the background. */
   background: [string, string];
@@ -12,7 +17,8 @@ export interface WidgetColors {
   secondary: string;
   accent: string;
   separator: string;
-  byDirection: Record<Direction, { text: string; container: string }>;
+  byDirection: Record<Direction, ChangeColors>;
+  dimmedChange: ChangeColors;
 }
 
 /** `monochrome` serves the tinted Home Screen, the Lock Screen and StandBy at night. */

@@ -47,6 +47,7 @@ export function HomeScreen({ phone, widgets }: HomeScreenProps): ReactElement {
   return (
     <View testID="home-screen" style={styles.screen}>
       {appearanceName !== "StandBy" && <Wallpaper colorScheme={appearance.colorScheme} />}
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <ScrollView
         style={styles.page}
         showsVerticalScrollIndicator={false}
@@ -95,6 +96,7 @@ export function HomeScreen({ phone, widgets }: HomeScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: "#000000" },
+  scrim: { backgroundColor: "#0000004D" },
   page: { marginTop: 59 },
   grid: {
     width: 338,
