@@ -21,14 +21,21 @@ export async function fetchWithTimeout<Result>(
 ): Promise<Result> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
   if (signal?.aborted) abortRequest();
   signal?.addEventListener("abort", abortRequest);
+
+  // The timeout rejects by itself, because a native body read may not settle on an abort.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new RequestTimeoutError(timeoutMs));
+      abortRequest();
+    }, timeoutMs);
+  });
+
   try {
-    return await readResponse(await fetch(url, { ...init, signal: controller.signal }));
-  } catch (error) {
-    const hasTimedOut = controller.signal.aborted && !signal?.aborted;
-    throw hasTimedOut ? new RequestTimeoutError(timeoutMs) : error;
+    const result = fetch(url, { ...init, signal: controller.signal }).then(readResponse);
+    return await Promise.race([timeout, result]);
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener("abort", abortRequest);

@@ -8,6 +8,9 @@ import type { RequestPriority } from "./priceSource";
 // Coinbase requires a User-Agent. Yahoo answers 429 to library defaults and to browser strings.
 const USER_AGENT = "Mozilla/5.0 (compatible; Skerry/1.0)";
 
+// A phone would otherwise store the providers' cookies, which identify it across requests.
+const REQUEST_INIT: RequestInit = { headers: { "User-Agent": USER_AGENT }, credentials: "omit" };
+
 /** A poll refreshes prices that are on display. It runs first, but pauses after a 429. */
 export type ProviderPriority = RequestPriority | "poll";
 
@@ -85,7 +88,7 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
         () => {
           // A pause can begin while the request is queued.
           assertNotPaused(priority);
-          return fetchWithTimeout(url, { headers: { "User-Agent": USER_AGENT }, signal }, readJson);
+          return fetchWithTimeout(url, { ...REQUEST_INIT, signal }, readJson);
         },
         { priority: QUEUE_PRIORITIES[priority] },
       );

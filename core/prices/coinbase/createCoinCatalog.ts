@@ -42,6 +42,7 @@ function buildCoin(product: z.infer<typeof productSchema>, name?: string): Coin 
 /** Caches the product list for a day, and keeps serving it when a refresh fails. */
 export function createCoinCatalog(client: ProviderClient, clock: Clock): CoinCatalog {
   let coins: CoinsByTickerId | undefined;
+  let nameBySymbol = new Map<string, string>();
   let expiry = EXPIRED_DEADLINE;
   let pendingLoad: Promise<CoinsByTickerId> | undefined;
 
@@ -54,12 +55,13 @@ export function createCoinCatalog(client: ProviderClient, clock: Clock): CoinCat
     expiry = createDeadline(clock.getNowMs(), MINUTE_MS);
     const [body, names] = await Promise.all([
       client.getJson("/products", { priority }),
-      // Without names, coins go by their symbols until the next attempt.
+      // Names are optional: a coin without one goes by its symbol until the next attempt.
       fetchNames(priority).catch(() => undefined),
     ]);
+    nameBySymbol = names ?? nameBySymbol;
     const listedCoins = productsSchema
       .parse(body)
-      .map((product) => buildCoin(product, names?.get(product.base_currency)))
+      .map((product) => buildCoin(product, nameBySymbol.get(product.base_currency)))
       .filter(({ ticker }) => isTickerIdOfSource(ticker.id, "crypto"));
     if (listedCoins.length === 0) throw new Error("/products lists no online USD product");
     coins = new Map(listedCoins.map((coin) => [coin.ticker.id, coin]));

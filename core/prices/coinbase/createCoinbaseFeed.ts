@@ -85,7 +85,7 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
     WebSocket,
     clock,
     onFrame: handleFrame,
-    onDisconnect: forgetPrices,
+    onConnect: forgetPrices,
   });
 
   async function pollUnconfirmedCoins(): Promise<void> {

@@ -22,8 +22,8 @@ export interface CoinbaseSocketOptions {
   WebSocket?: WebSocketConstructor;
   clock: Clock;
   onFrame(frame: Exclude<CoinbaseFrame, { type: "error" }>): void;
-  /** Trades from now until the next connection are missed. */
-  onDisconnect(): void;
+  /** Trades from before this connection are not replayed. */
+  onConnect(): void;
 }
 
 export interface CoinbaseSocket {
@@ -40,7 +40,7 @@ interface Connection {
 }
 
 export function createCoinbaseSocket(options: CoinbaseSocketOptions): CoinbaseSocket {
-  const { webSocketUrl, WebSocket = globalThis.WebSocket, clock, onFrame, onDisconnect } = options;
+  const { webSocketUrl, WebSocket = globalThis.WebSocket, clock, onFrame, onConnect } = options;
   let productIds: string[] = [];
   let connection: Connection | undefined;
   let failureCount = 0;
@@ -64,7 +64,6 @@ export function createCoinbaseSocket(options: CoinbaseSocketOptions): CoinbaseSo
     const socket = connection?.socket;
     connection = undefined;
     socket?.close();
-    onDisconnect();
   }
 
   function scheduleReconnection(): void {
@@ -106,8 +105,10 @@ export function createCoinbaseSocket(options: CoinbaseSocketOptions): CoinbaseSo
     socket.addEventListener("error", handleFailure);
     socket.addEventListener("close", handleFailure);
     socket.addEventListener("open", () => {
+      if (connection !== current) return;
       current.isOpen = true;
-      if (connection === current) updateSubscription(current);
+      onConnect();
+      updateSubscription(current);
     });
     socket.addEventListener("message", ({ data }) => {
       const frame = connection === current && parseCoinbaseFrame(String(data));

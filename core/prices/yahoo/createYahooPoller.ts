@@ -11,9 +11,10 @@ const OPEN_POLL_MS = 10 * SECOND_MS;
 const CLOSED_POLL_MS = MINUTE_MS;
 const FAILURE_RETRY_MS = 5 * SECOND_MS;
 const UNKNOWN_BACKOFF = { initialMs: 10 * SECOND_MS, maxMs: HOUR_MS };
-/** With more tickers than this that never had a price, new ones are probed only on ticks. */
-const MAX_UNLISTED_COUNT = 300;
-const PROBES_PER_TICK = 2 * SPARK_BATCH_SIZE;
+
+// The budget counts requests for first prices. One that finds all of its symbols is refunded.
+const MAX_PROBE_BUDGET = 10;
+const PROBE_BUDGET_PER_TICK = 2;
 
 interface PolledTicker {
   tickerId: string;
@@ -60,6 +61,7 @@ function recordAnswer(ticker: PolledTicker, quote: SourceQuote | undefined): num
  */
 export function createYahooPoller({ clock, fetchQuotes, onQuotes }: YahooPollerOptions): QuoteFeed {
   const tickers = new Map<string, PolledTicker>();
+  let probeBudget = MAX_PROBE_BUDGET;
   let timer: ReturnType<typeof setInterval> | undefined;
 
   async function pollBatch(batch: PolledTicker[], priority: ProviderPriority): Promise<void> {
@@ -97,15 +99,21 @@ export function createYahooPoller({ clock, fetchQuotes, onQuotes }: YahooPollerO
     }
   }
 
-  function hasManyUnlistedTickers(): boolean {
-    const unlisted = [...tickers.values()].filter(({ state }) => state !== "listed");
-    return unlisted.length > MAX_UNLISTED_COUNT;
+  async function probeBatch(batch: PolledTicker[]): Promise<void> {
+    probeBudget -= 1;
+    await pollBatch(batch, "poll");
+    if (batch.every(({ state }) => state === "listed")) addProbeBudget(1);
+  }
+
+  function addProbeBudget(requestCount: number): void {
+    probeBudget = Math.min(probeBudget + requestCount, MAX_PROBE_BUDGET);
   }
 
   /** Newest first, so that a ticker added during a backlog does not wait for it. */
-  function probeNewTickers(maxCount: number): void {
-    const probed = getIdleTickers("new").filter(isPollDue).slice(-maxCount);
-    for (const batch of splitIntoBatches(probed)) pollBatch(batch, "poll");
+  function probeNewTickers(): void {
+    const newestFirst = getIdleTickers("new").filter(isPollDue).reverse();
+    const affordable = newestFirst.slice(0, probeBudget * SPARK_BATCH_SIZE);
+    for (const batch of splitIntoBatches(affordable)) probeBatch(batch);
   }
 
   function retryUnknownTickers(): void {
@@ -118,7 +126,8 @@ export function createYahooPoller({ clock, fetchQuotes, onQuotes }: YahooPollerO
 
   function pollDueTickers(): void {
     pollListedTickers();
-    probeNewTickers(PROBES_PER_TICK);
+    addProbeBudget(PROBE_BUDGET_PER_TICK);
+    probeNewTickers();
     retryUnknownTickers();
   }
 
@@ -128,7 +137,8 @@ export function createYahooPoller({ clock, fetchQuotes, onQuotes }: YahooPollerO
       for (const tickerId of tickers.keys()) {
         if (!tickerIdSet.has(tickerId)) tickers.delete(tickerId);
       }
-      for (const tickerId of tickerIds) {
+      // Reversed, so that tickers added together are probed in the order given.
+      for (const tickerId of [...tickerIds].reverse()) {
         if (!tickers.has(tickerId) && isTickerIdOfSource(tickerId, "market")) {
           tickers.set(tickerId, createPolledTicker(tickerId));
         }
@@ -139,7 +149,7 @@ export function createYahooPoller({ clock, fetchQuotes, onQuotes }: YahooPollerO
         return;
       }
       timer ??= setInterval(pollDueTickers, TICK_MS);
-      if (!hasManyUnlistedTickers()) probeNewTickers(MAX_UNLISTED_COUNT);
+      probeNewTickers();
     },
   };
 }

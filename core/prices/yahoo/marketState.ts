@@ -34,5 +34,5 @@ export function isMarketClosed(meta: YahooMeta, nowMs: number): boolean {
   if (!currentTradingPeriod) return isIdle;
   const { start, end } = currentTradingPeriod.regular;
   if (hasContinuousSession(meta)) return isIdle || nowSec >= end + MAX_IDLE_SEC;
-  return nowSec < start || nowSec >= end || regularMarketTime < start;
+  return regularMarketTime < start || nowSec >= end;
 }

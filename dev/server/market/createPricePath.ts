@@ -6,7 +6,8 @@ import { getNoise, getRandomFraction, hashText } from "./noise";
 
 const CALM_VOLATILITY_FACTOR = 0.1;
 const DAILY_TURNOVER = 2e9;
-const WICK_SAMPLE_FRACTIONS = [0.15, 0.3, 0.5, 0.7, 0.85];
+const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
+const WICK_SCALE = 0.3;
 
 export interface PricePathOptions {
   seed: number;
@@ -44,12 +45,22 @@ export function createPricePath(instrument: Instrument, options: PricePathOption
     return adjustments.findLast(({ changedAt }) => changedAt <= timeMs) ?? NO_ADJUSTMENT;
   }
 
+  function roundPrice(price: number): number {
+    return Math.round(price * 10 ** precision) / 10 ** precision;
+  }
+
   function getPrice(timeMs: number): number {
     const { value, isPinned } = getAdjustment(timeMs);
     if (isPinned) return value;
     const noise = getNoise(seed, schedule.getLastTradeAt(timeMs));
-    const price = basePrice * value * Math.exp(volatility * noise);
-    return Math.round(price * 10 ** precision) / 10 ** precision;
+    return roundPrice(basePrice * value * Math.exp(volatility * noise));
+  }
+
+  /** Returns a short-lived excursion, of the size of a bar's typical move, that samples miss. */
+  function getWickLength(time: number, endMs: number, wickSeed: number): number {
+    if (getAdjustment(time).isPinned) return 0;
+    const typicalMove = getPrice(time) * volatility * Math.sqrt((endMs - time) / DAY_MS);
+    return WICK_SCALE * typicalMove * getRandomFraction(wickSeed, time / 1000) ** 2;
   }
 
   /** Volume varies at random and rises with the bar's range. */
@@ -70,9 +81,11 @@ export function createPricePath(instrument: Instrument, options: PricePathOption
     getCandle(time, endMs) {
       const open = getPrice(time);
       const close = getPrice(endMs);
-      const samples = WICK_SAMPLE_FRACTIONS.map((part) => getPrice(time + (endMs - time) * part));
-      const high = Math.max(open, close, ...samples);
-      const low = Math.min(open, close, ...samples);
+      const samples = SAMPLE_FRACTIONS.map((part) => getPrice(time + (endMs - time) * part));
+      const sampledHigh = Math.max(open, close, ...samples);
+      const sampledLow = Math.min(open, close, ...samples);
+      const high = sampledHigh + roundPrice(getWickLength(time, endMs, seed + 1));
+      const low = sampledLow - roundPrice(getWickLength(time, endMs, seed + 2));
       const volume = getVolume(time, endMs - time, (high - low) / basePrice);
       return { time, open, high, low, close, volume };
     },

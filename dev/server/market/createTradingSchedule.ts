@@ -19,7 +19,7 @@ const HOURS_BY_EXCHANGE: Record<string, SessionHours> = {
 export interface TradingSchedule {
   /** The offset of hourly bars from the full hour. */
   gridOffsetMs: number;
-  /** Returns `timeMs` while the market trades, and otherwise the time of the last close. */
+  /** Returns `timeMs` while the market trades, and otherwise the last instant that it did. */
   getLastTradeAt(timeMs: number): number;
   isOpen(timeMs: number): boolean;
   setOpen(isOpen: boolean, timeMs: number): void;
@@ -29,7 +29,7 @@ function getLastWeekdayTradeAt(timeMs: number, hours: SessionHours): number {
   for (let dayMs = Math.floor(timeMs / DAY_MS) * DAY_MS; ; dayMs -= DAY_MS) {
     const isWeekend = new Date(dayMs).getUTCDay() % 6 === 0;
     if (!isWeekend && timeMs >= dayMs + hours.openHourUtc * HOUR_MS) {
-      return Math.min(timeMs, dayMs + hours.closeHourUtc * HOUR_MS);
+      return Math.min(timeMs, dayMs + hours.closeHourUtc * HOUR_MS - 1);
     }
   }
 }
@@ -58,8 +58,7 @@ export function createTradingSchedule(instrument: Instrument, startedAt: number)
   return {
     gridOffsetMs,
     getLastTradeAt,
-    // The closing instant is a trade time but starts no bar.
-    isOpen: (timeMs) => getLastTradeAt(timeMs + 1) === timeMs + 1,
+    isOpen: (timeMs) => getLastTradeAt(timeMs) === timeMs,
     setOpen: (isOpen, timeMs) => changes.push({ changedAt: timeMs, isOpen }),
   };
 }
