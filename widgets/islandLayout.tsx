@@ -35,7 +35,7 @@ export function IslandLayout(
     lineLimit(maxLines),
   ];
   const renderText = (text: string, size: number, weight: FontWeight, color = colors.text) => (
-    <Text modifiers={getTextStyle(size, weight, color).concat(minimumScaleFactor(0.6))}>
+    <Text modifiers={getTextStyle(size, weight, color).concat(minimumScaleFactor(0.5))}>
       {text}
     </Text>
   );
@@ -124,8 +124,10 @@ export function IslandLayout(
     }
     if (isClosed) return renderCaption("Market closed", 11);
     return (
-      <Text modifiers={getTextStyle(11, "regular", colors.secondary)}>
-        {featured.status === "delayed" ? "Delayed · " : "Updated "}
+      <Text
+        modifiers={getTextStyle(11, "regular", colors.secondary).concat(minimumScaleFactor(0.8))}
+      >
+        {featured.status === "delayed" ? "Delayed · updated " : "Updated "}
         <Text timerInterval={ageInterval} countsDown={false} /> ago
       </Text>
     );
@@ -194,10 +196,10 @@ export function IslandLayout(
         {renderCaption(label, 11)}
       </HStack>
     );
-  const heading = (
+  const renderHeading = (showsName: boolean) => (
     <HStack alignment="firstTextBaseline" spacing={5} modifiers={[dimming]}>
       {renderText(featured.symbol, 15, "bold")}
-      {featured.name !== featured.symbol && renderCaption(featured.name, 13)}
+      {showsName && featured.name !== featured.symbol && renderCaption(featured.name, 13)}
     </HStack>
   );
   const changeBadge = hasPrice && (
@@ -228,7 +230,7 @@ export function IslandLayout(
 
   return {
     compactLeading: (
-      <VStack alignment="leading" spacing={1} modifiers={[padding({ leading: 4 }), dimming, link]}>
+      <VStack alignment="leading" spacing={1} modifiers={[padding({ leading: 2 }), dimming, link]}>
         {renderText(featured.compactSymbol, 14, "semibold")}
         <HStack spacing={3}>
           {isClosed ? renderText("Closed", 10, "medium", colors.secondary) : freshnessBar}
@@ -252,13 +254,14 @@ export function IslandLayout(
         {renderText(minimalLine.text, 9, "semibold", minimalLine.color)}
       </VStack>
     ),
-    expandedLeading: heading,
+    // About 12 characters fit beside the camera.
+    expandedLeading: renderHeading(featured.symbol.length + featured.name.length <= 12),
     expandedTrailing: changeBadge,
     expandedBottom: <VStack modifiers={[link]}>{details}</VStack>,
     banner: (
       <VStack alignment="leading" spacing={1} modifiers={card}>
         <HStack spacing={8}>
-          <HStack modifiers={[fillWidth]}>{heading}</HStack>
+          <HStack modifiers={[fillWidth]}>{renderHeading(true)}</HStack>
           {changeBadge}
         </HStack>
         {details}

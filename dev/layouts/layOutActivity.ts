@@ -8,14 +8,20 @@ import { isLayoutNode, type LayoutNode } from "./swiftui/layoutNode";
 
 // Sizes in points on a 393 pt screen, from Apple's Human Interface Guidelines.
 export const CUTOUT_SIZE = { width: 125.33, height: 36.67 };
-export const COMPACT_REGION_SIZE = { width: 52.33, height: CUTOUT_SIZE.height };
 export const MINIMAL_SIZE = { width: 45, height: CUTOUT_SIZE.height };
 export const MAX_BANNER_SIZE = { width: 371, height: 160 };
 export const SMALL_BANNER_SIZE = { width: 152, height: 69.5 };
 
+const COMPACT_WIDTH = 230;
 const COMPACT_MARGIN = 8;
 const EXPANDED_MARGIN = { horizontal: 22, top: 15, bottom: 15 };
 const MIN_EXPANDED_HEIGHT = 84;
+
+/** The 52 pt on each side of the cutout, less the island's own margin. */
+export const COMPACT_REGION_SIZE = {
+  width: (COMPACT_WIDTH - CUTOUT_SIZE.width) / 2 - COMPACT_MARGIN,
+  height: CUTOUT_SIZE.height,
+};
 
 export interface DisplayedActivity {
   props: ActivityProps;
@@ -48,14 +54,13 @@ function layOutRow(leading: Box, trailing: Box, size: Size, position: Pick<Box, 
 
 export function layOutCompactIsland(regions: ActivityRegions, nowMs: number): Box {
   const { height } = CUTOUT_SIZE;
-  const width = CUTOUT_SIZE.width + 2 * COMPACT_REGION_SIZE.width;
   const row = layOutRow(
     layOutRegion(regions.compactLeading, COMPACT_REGION_SIZE, nowMs),
     layOutRegion(regions.compactTrailing, COMPACT_REGION_SIZE, nowMs),
-    { width: width - 2 * COMPACT_MARGIN, height },
+    { width: COMPACT_WIDTH - 2 * COMPACT_MARGIN, height },
     { x: COMPACT_MARGIN, y: 0 },
   );
-  return { width, height, children: [row] };
+  return { width: COMPACT_WIDTH, height, children: [row] };
 }
 
 export function layOutExpandedIsland(regions: ActivityRegions, nowMs: number): Box {

@@ -38,6 +38,7 @@ export const ACTIVITY_STATES = {
   delayed: buildProps(quotes, { rotationIndex: 3 }),
   "long symbol and price": buildProps(quotes, { rotationIndex: 4, pillMode: "price" }),
   "large change": buildProps(quotes, { rotationIndex: 5, pillMode: "change" }),
+  "wide symbol": buildProps([createQuote({ tickerId: "mkt:MXNMWK=X" })]),
   stale: buildProps(staleQuotes),
   "one ticker": buildProps([createQuote()]),
   "no price": buildProps(quotes, { getQuote: getNoQuote }),
