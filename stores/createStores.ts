@@ -1,3 +1,5 @@
+import { createAlertsStores } from "./alerts/createAlertsStores";
+import { createBillingStores } from "./billing/createBillingStores";
 import type { Persistence } from "./persistence/createPersistence";
 import { createPreferencesStore } from "./preferences/preferencesStore";
 import { createQuoteCacheStore } from "./quotes/quoteCacheStore";
@@ -16,5 +18,7 @@ export function createStores(persistence: Persistence) {
     quotes: createQuotesStore(),
     quoteCache: createQuoteCacheStore(persistence),
     toast: createToastStore(),
+    ...createAlertsStores(persistence),
+    ...createBillingStores(persistence),
   };
 }

@@ -1,8 +1,9 @@
 import { Subscription } from "rxjs";
 import { startWriteRetry } from "./persistence/startWriteRetry";
+import { startQuoteSync } from "./quotes/startQuoteSync";
 import type { Runtime } from "./runtime";
 
-const EFFECTS: ((runtime: Runtime) => Subscription)[] = [startWriteRetry];
+const EFFECTS: ((runtime: Runtime) => Subscription)[] = [startWriteRetry, startQuoteSync];
 
 /** Connects the stores to the services. The stores must be hydrated. */
 export function startEffects(runtime: Runtime): Subscription {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { quoteSchema } from "@/core/prices/quote";
 import type { PersistedStore, Persistence } from "@/stores/persistence/createPersistence";
 
-const stateSchema = z.object({ quotes: z.array(quoteSchema) });
+const stateSchema = z.object({ quotes: z.array(quoteSchema), tzOffsetMin: z.number() });
 
 /** The last known quotes, shown at launch before any request. */
 export type QuoteCacheStore = PersistedStore<z.infer<typeof stateSchema>>;
@@ -12,7 +12,7 @@ export function createQuoteCacheStore(persistence: Persistence): QuoteCacheStore
     key: "quoteCache",
     version: 1,
     schema: stateSchema,
-    initialState: { quotes: [] },
+    initialState: { quotes: [], tzOffsetMin: 0 },
     isCache: true,
   });
 }

@@ -1,0 +1,80 @@
+import {
+  combineLatest,
+  EMPTY,
+  interval,
+  map,
+  Observable,
+  type Subscription,
+  startWith,
+  switchMap,
+  timer,
+} from "rxjs";
+import { REQUEST_TIMEOUT_MS } from "@/core/http/fetchWithTimeout";
+import { createQuoteTracker } from "@/core/prices/createQuoteTracker";
+import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
+import { observeStore } from "../observeStore";
+import type { Runtime } from "../runtime";
+import { createQuoteBatcher } from "./createQuoteBatcher";
+import { loadQuoteCache, saveQuoteCache } from "./quoteCache";
+
+const BATCH_INTERVAL_MS = SECOND_MS;
+
+function observeNeededTickerIds({ stores }: Runtime): Observable<string[]> {
+  return combineLatest([
+    observeStore(stores.watchlist, ({ items }) => items.map((item) => item.ticker.id).sort()),
+    observeStore(stores.quotes, (state) => state.retainedTickerIds),
+  ]).pipe(map(([watchedIds, retainedIds]) => [...new Set([...watchedIds, ...retainedIds.flat()])]));
+}
+
+/** Streams quotes into the store for as long as it is subscribed. */
+function streamQuotes(runtime: Runtime): Observable<never> {
+  const { services, stores } = runtime;
+  return new Observable((subscriber) => {
+    const tracker = createQuoteTracker({ sources: services.priceSources, clock: services.clock });
+    const applyBatch = createQuoteBatcher(runtime, tracker);
+    let tickerIds: string[] = [];
+
+    const tickerIds$ = observeNeededTickerIds(runtime);
+    const isConnecting$ = tickerIds$.pipe(
+      switchMap(() =>
+        timer(REQUEST_TIMEOUT_MS).pipe(
+          map(() => false),
+          startWith(true),
+        ),
+      ),
+    );
+    subscriber.add(
+      tickerIds$.subscribe((neededIds) => {
+        tickerIds = neededIds;
+        tracker.setTickerIds(neededIds);
+      }),
+    );
+    subscriber.add(
+      isConnecting$.subscribe((isConnecting) => stores.quotes.setState({ isConnecting })),
+    );
+    subscriber.add(interval(BATCH_INTERVAL_MS).subscribe(() => applyBatch(tickerIds)));
+    subscriber.add(interval(MINUTE_MS).subscribe(() => saveQuoteCache(runtime)));
+    applyBatch(tickerIds);
+
+    return () => {
+      tracker.stop();
+      saveQuoteCache(runtime);
+    };
+  });
+}
+
+/** Shows cached quotes at once, and streams while the app is in the foreground. */
+export function startQuoteSync(runtime: Runtime): Subscription {
+  const { isActive$, isOnline$ } = runtime.services.device;
+  loadQuoteCache(runtime);
+  const subscription = isOnline$.subscribe((isOnline) =>
+    runtime.stores.quotes.setState({ isOnline }),
+  );
+  // A change of connectivity restarts the stream, so that recovery does not wait for a backoff.
+  subscription.add(
+    combineLatest([isActive$, isOnline$])
+      .pipe(switchMap(([isActive]) => (isActive ? streamQuotes(runtime) : EMPTY)))
+      .subscribe(),
+  );
+  return subscription;
+}
