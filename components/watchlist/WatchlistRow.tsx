@@ -1,0 +1,128 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { useStore } from "zustand";
+import { AppText } from "@/components/ui/AppText";
+import { ChangePill } from "@/components/ui/ChangePill";
+import { MarketBadge } from "@/components/ui/MarketBadge";
+import { PriceText } from "@/components/ui/PriceText";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { Sparkline } from "@/components/ui/Sparkline";
+import { Touchable } from "@/components/ui/Touchable";
+import { getTickerSubtitle } from "@/constants/copy";
+import { SCREEN_MARGIN } from "@/constants/layout";
+import { getTickerPath } from "@/core/deepLinks";
+import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
+import { useAppTheme } from "@/hooks/useAppTheme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { useQuote } from "@/hooks/useQuote";
+import { useLocale, useStores } from "@/hooks/useRuntime";
+import type { WatchItem } from "@/stores/watchlist/watchlistStore";
+import { IslandToggle } from "./IslandToggle";
+import { getRowText } from "./rowText";
+
+export const LONG_PRESS_MS = 300;
+
+const SPARKLINE_SIZE = { width: 60, height: 30 };
+
+interface WatchlistRowProps
+  extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
+  item: WatchItem;
+  onLongPress: () => void;
+}
+
+export function WatchlistRow({ item, onLongPress, ...actions }: WatchlistRowProps): ReactElement {
+  const { ticker, onIsland } = item;
+  const router = useRouter();
+  const { colors } = useAppTheme();
+  const { preferences, quotes } = useStores();
+  const isLargeText = useIsLargeText();
+  const quote = useQuote(ticker.id);
+  const isLoading = useStore(quotes, (state) => !quote && state.isOnline && state.isConnecting);
+  const isPercent = useStore(preferences, (state) => state.changeDisplay === "percent");
+  const text = getRowText(quote, isPercent, useLocale());
+  const symbol = getDisplaySymbol(ticker.id);
+  const subtitle = getTickerSubtitle(ticker);
+
+  return (
+    <View
+      testID={`watchlist-row-${ticker.id}`}
+      style={[styles.row, { backgroundColor: colors.background }]}
+    >
+      <IslandToggle tickerId={ticker.id} onIsland={onIsland} />
+      <Touchable
+        {...actions}
+        aria-label={`${symbol}, ${subtitle}, ${text.spokenValue}`}
+        onPress={() => router.push(getTickerPath(ticker.id))}
+        onLongPress={onLongPress}
+        delayLongPress={LONG_PRESS_MS}
+        style={styles.content}
+      >
+        <View style={styles.names}>
+          <View style={[styles.titleRow, isLargeText && styles.wrapped]}>
+            <AppText variant="title" numberOfLines={1} style={styles.symbol}>
+              {symbol}
+            </AppText>
+            <MarketBadge quote={quote} />
+          </View>
+          <AppText variant="secondary" tone="muted" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        </View>
+        {!isLargeText && isLoading && <Skeleton {...SPARKLINE_SIZE} />}
+        {!isLargeText && quote && (
+          <Sparkline
+            {...SPARKLINE_SIZE}
+            values={quote.sparkline}
+            baseline={quote.dayOpen}
+            tone={text.tone}
+          />
+        )}
+      </Touchable>
+      <Touchable
+        aria-label={`Show change ${isPercent ? "as a value" : "in percent"}`}
+        onPress={preferences.toggleChangeDisplay}
+        onLongPress={onLongPress}
+        delayLongPress={LONG_PRESS_MS}
+        style={styles.figures}
+      >
+        {isLoading ? (
+          <>
+            <Skeleton width={84} height={18} />
+            <Skeleton width={68} height={23} />
+          </>
+        ) : (
+          <>
+            <PriceText
+              price={quote?.price ?? Number.NaN}
+              variant="title"
+              tone={quote?.stale === false ? "default" : "muted"}
+            >
+              {text.price}
+            </PriceText>
+            <ChangePill text={text.change} tone={text.tone} />
+          </>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 68, flexDirection: "row" },
+  content: { flex: 1, flexDirection: "row", alignItems: "center", paddingVertical: 10, gap: 8 },
+  names: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: "row", alignItems: "center", columnGap: 5 },
+  wrapped: { flexWrap: "wrap" },
+  symbol: { flexShrink: 1 },
+  figures: {
+    minWidth: 128,
+    maxWidth: "52%",
+    alignItems: "flex-end",
+    justifyContent: "center",
+    paddingLeft: 8,
+    paddingRight: SCREEN_MARGIN,
+    paddingVertical: 10,
+    gap: 3,
+  },
+});
