@@ -1,8 +1,12 @@
 import type { PriceSources } from "@/core/prices/priceSource";
 import type { Clock } from "@/core/time/clock";
+import type { BackgroundTaskService } from "./backgroundTaskService";
+import type { Billing } from "./billingService";
 import type { DeviceService } from "./deviceService";
 import type { FileService } from "./fileService";
 import type { KeyValueStorage } from "./keyValueStorage";
+import type { PushService } from "./pushService";
+import type { WidgetService } from "./widgetService";
 
 /** Everything outside the app. An entry point creates it and passes it to `registerApp`. */
 export interface Services {
@@ -11,4 +15,8 @@ export interface Services {
   device: DeviceService;
   files: FileService;
   priceSources: PriceSources;
+  push: PushService;
+  billing: Billing;
+  widgets: WidgetService;
+  backgroundTask: BackgroundTaskService;
 }

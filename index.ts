@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+import { registerApp } from "./registerApp";
+import { createIosServices } from "./services/ios/createIosServices";
+
+registerApp(createIosServices());
