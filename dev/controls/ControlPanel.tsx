@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import type { DevEnvironmentProps } from "@/dev/devEnvironment";
+import { AppControls } from "./AppControls";
+import { ClockControls } from "./ClockControls";
+import { FaultControls } from "./FaultControls";
+import { MarketControls } from "./MarketControls";
+import { PhoneControls } from "./PhoneControls";
+
+export function ControlPanel({ environment }: DevEnvironmentProps): ReactElement {
+  return (
+    <ScrollView testID="control-panel" style={styles.panel} contentContainerStyle={styles.content}>
+      <AppControls />
+      <PhoneControls environment={environment} />
+      <ClockControls environment={environment} />
+      <MarketControls environment={environment} />
+      <FaultControls environment={environment} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxWidth: 460 },
+  content: { paddingVertical: 16, paddingRight: 16, gap: 10 },
+});

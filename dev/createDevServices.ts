@@ -1,0 +1,37 @@
+import { createPriceSources } from "@/core/prices/createPriceSources";
+import { createStoreKitBilling } from "@/services/createStoreKitBilling";
+import { browserFileService } from "./fakes/browserFileService";
+import { createFakeBackgroundTaskService } from "./fakes/createFakeBackgroundTaskService";
+import { createFakeDeviceService } from "./fakes/createFakeDeviceService";
+import { createFakePushService } from "./fakes/createFakePushService";
+import { createFakeStorage } from "./fakes/createFakeStorage";
+import { createFakeStoreKit } from "./fakes/createFakeStoreKit";
+import { createFakeWidgetService } from "./fakes/createFakeWidgetService";
+import type { SimulatedPhone } from "./phone/simulatedPhone";
+
+/** `Services` with the stand-ins' own types, which expose their switches. */
+export type DevServices = ReturnType<typeof createDevServices>;
+
+/** The network clients are the real ones, pointed at the development server. */
+export function createDevServices(phone: SimulatedPhone) {
+  const { clock, gatewayUrl } = phone;
+  const storage = createFakeStorage(phone);
+  const storeKit = createFakeStoreKit(phone, storage);
+  return {
+    clock,
+    storage,
+    storeKit,
+    device: createFakeDeviceService(phone),
+    files: browserFileService,
+    priceSources: createPriceSources({
+      coinbaseUrl: `${gatewayUrl}/coinbase`,
+      coinbaseWebSocketUrl: `${gatewayUrl.replace("http", "ws")}/coinbase/ws`,
+      yahooUrl: `${gatewayUrl}/yahoo`,
+      clock,
+    }),
+    push: createFakePushService(phone),
+    billing: createStoreKitBilling(storeKit),
+    widgets: createFakeWidgetService(),
+    backgroundTask: createFakeBackgroundTaskService(),
+  };
+}

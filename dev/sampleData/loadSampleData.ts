@@ -1,0 +1,7 @@
+import type { Runtime } from "@/stores/runtime";
+import { loadWatchlistSamples } from "./loadWatchlistSamples";
+
+export function loadSampleData(runtime: Runtime): void {
+  runtime.stores.onboarding.setState({ isComplete: true });
+  loadWatchlistSamples(runtime);
+}
