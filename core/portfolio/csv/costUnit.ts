@@ -1,0 +1,52 @@
+import Big from "big.js";
+import { getCurrencyUnit } from "../../prices/yahoo/minorUnits";
+
+/** What a currency sign or code says about a cost. */
+export interface CostUnit {
+  /** The ISO 4217 codes that it can stand for. */
+  currencies: string[];
+  /** A major unit is 10 ** exponent of these units. */
+  exponent: number;
+}
+
+const CURRENCIES_BY_SIGN = new Map([
+  ["$", ["USD", "CAD", "AUD", "NZD", "HKD", "SGD", "TWD", "MXN", "CLP", "ARS"]],
+  ["US$", ["USD"]],
+  ["$US", ["USD"]],
+  ["C$", ["CAD"]],
+  ["CA$", ["CAD"]],
+  ["A$", ["AUD"]],
+  ["AU$", ["AUD"]],
+  ["NZ$", ["NZD"]],
+  ["HK$", ["HKD"]],
+  ["S$", ["SGD"]],
+  ["R$", ["BRL"]],
+  ["€", ["EUR"]],
+  ["£", ["GBP"]],
+  ["POUNDS", ["GBP"]],
+  ["¥", ["JPY", "CNY"]],
+  ["￥", ["JPY", "CNY"]],
+  ["₹", ["INR"]],
+  ["₩", ["KRW"]],
+  ["₪", ["ILS"]],
+  ["₺", ["TRY"]],
+  ["R", ["ZAR"]],
+  ["ZŁ", ["PLN"]],
+  ["FR", ["CHF"]],
+  ["KR", ["SEK", "NOK", "DKK", "ISK"]],
+]);
+
+/** Returns undefined if `text` is not a currency sign or code. */
+export function parseCostUnit(text: string): CostUnit | undefined {
+  const sign = text.toUpperCase().replace(/\.$/, "");
+  const currencies = CURRENCIES_BY_SIGN.get(sign);
+  if (currencies) return { currencies, exponent: 0 };
+  // Letter case matters first, because GBp is pence and GBP is pounds.
+  const exactUnit = getCurrencyUnit(sign === "P" || sign === "PENCE" ? "GBp" : text);
+  const { currency, exponent } = exactUnit.currency ? exactUnit : getCurrencyUnit(sign);
+  return currency ? { currencies: [currency], exponent } : undefined;
+}
+
+export function convertToMajorUnit(cost: string, exponent: number): string {
+  return exponent === 0 ? cost : Big(`${cost}e-${exponent}`).toFixed();
+}

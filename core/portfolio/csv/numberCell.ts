@@ -1,0 +1,29 @@
+import Big from "big.js";
+import { normalizeDecimal } from "../../format/parseDecimal";
+import type { Readings } from "./createConventionReader";
+
+// A sign, a unit, the number with any exponent, and a unit. Spreadsheets mark text with an apostrophe.
+const CELL_PATTERN = /^'?([+\-−]?)([^\d.,+\-−]*)([+\-−]?[.,]?\d(?:.*\d)?[.,]?)([^\d]*)$/;
+const MAX_CELL_LENGTH = 80;
+
+/** Separates the number from the text around it: "$1,200.50" has the unit "$". */
+export function splitNumberCell(cell: string): { number: string; unit: string } {
+  const match = cell.length <= MAX_CELL_LENGTH ? CELL_PATTERN.exec(cell) : null;
+  if (!match) return { number: "", unit: "" };
+  const [, sign = "", prefix = "", digits = "", suffix = ""] = match;
+  return { number: sign + digits, unit: (prefix + suffix).trim() };
+}
+
+/** Reads `number` with a decimal point and with a decimal comma. */
+export function getNumberReadings(number: string): Readings {
+  // Spreadsheets write small prices such as 1.462E-05.
+  const [, mantissa = "", exponent = ""] = /^(.*?)(e[+-]?\d{1,2})?$/i.exec(number) ?? [];
+  const readings: Readings = {};
+  for (const separator of [".", ","] as const) {
+    // A mantissa is never grouped.
+    const isGrouped = exponent !== "" && mantissa.includes(separator === "." ? "," : ".");
+    const decimal = isGrouped ? null : normalizeDecimal(mantissa, separator);
+    if (decimal !== null) readings[separator] = Big(decimal + exponent).toFixed();
+  }
+  return readings;
+}

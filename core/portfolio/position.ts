@@ -1,0 +1,41 @@
+import Big from "big.js";
+import type { Ticker } from "../prices/ticker";
+import type { Holding } from "./holding";
+
+/** The sums over a holding's lots. No part of it depends on a price. */
+export interface Position {
+  ticker: Ticker;
+  lotCount: number;
+  quantity: Big;
+  cost: Big;
+  /** Weighted by quantity. */
+  averageCost: Big;
+  quantityBoughtToday: Big;
+  costBoughtToday: Big;
+}
+
+/** `today` is the user's calendar date as YYYY-MM-DD. */
+export function aggregatePosition({ ticker, lots }: Holding, today: string): Position {
+  let quantity = Big(0);
+  let cost = Big(0);
+  let quantityBoughtToday = Big(0);
+  let costBoughtToday = Big(0);
+  for (const lot of lots) {
+    const lotCost = Big(lot.quantity).times(lot.costPerUnit);
+    quantity = quantity.plus(lot.quantity);
+    cost = cost.plus(lotCost);
+    if (lot.purchaseDate === today) {
+      quantityBoughtToday = quantityBoughtToday.plus(lot.quantity);
+      costBoughtToday = costBoughtToday.plus(lotCost);
+    }
+  }
+  return {
+    ticker,
+    lotCount: lots.length,
+    quantity,
+    cost,
+    averageCost: cost.div(quantity),
+    quantityBoughtToday,
+    costBoughtToday,
+  };
+}
