@@ -1,12 +1,16 @@
 import { createPriceSources } from "@/core/prices/createPriceSources";
 import { createStoreKitBilling } from "@/services/createStoreKitBilling";
+import { createRelayClient } from "@/services/relayClient";
 import { browserFileService } from "./fakes/browserFileService";
 import { createFakeBackgroundTaskService } from "./fakes/createFakeBackgroundTaskService";
+import { createFakeBiometrics } from "./fakes/createFakeBiometrics";
 import { createFakeDeviceService } from "./fakes/createFakeDeviceService";
+import { createFakeLiveActivityService } from "./fakes/createFakeLiveActivityService";
 import { createFakePushService } from "./fakes/createFakePushService";
 import { createFakeStorage } from "./fakes/createFakeStorage";
 import { createFakeStoreKit } from "./fakes/createFakeStoreKit";
 import { createFakeWidgetService } from "./fakes/createFakeWidgetService";
+import { FakeDatePicker } from "./fakes/FakeDatePicker";
 import type { SimulatedPhone } from "./phone/simulatedPhone";
 
 /** `Services` with the stand-ins' own types, which expose their switches. */
@@ -33,5 +37,9 @@ export function createDevServices(phone: SimulatedPhone) {
     billing: createStoreKitBilling(storeKit),
     widgets: createFakeWidgetService(),
     backgroundTask: createFakeBackgroundTaskService(),
+    relay: createRelayClient({ baseUrl: `${gatewayUrl}/relay` }),
+    liveActivity: createFakeLiveActivityService(phone),
+    biometrics: createFakeBiometrics(),
+    DatePicker: FakeDatePicker,
   };
 }

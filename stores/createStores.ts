@@ -1,6 +1,8 @@
 import { createAlertsStores } from "./alerts/createAlertsStores";
 import { createBillingStores } from "./billing/createBillingStores";
+import { createIslandStores } from "./island/createIslandStores";
 import type { Persistence } from "./persistence/createPersistence";
+import { createPortfolioStores } from "./portfolio/createPortfolioStores";
 import { createPreferencesStore } from "./preferences/preferencesStore";
 import { createQuoteCacheStore } from "./quotes/quoteCacheStore";
 import { createQuotesStore } from "./quotes/quotesStore";
@@ -20,5 +22,7 @@ export function createStores(persistence: Persistence) {
     toast: createToastStore(),
     ...createAlertsStores(persistence),
     ...createBillingStores(persistence),
+    ...createIslandStores(persistence),
+    ...createPortfolioStores(persistence),
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import type { DevEnvironmentProps } from "@/dev/devEnvironment";
+import { useDisplayedActivity } from "@/dev/fakes/useDisplayedActivity";
 import { HomeScreen } from "@/dev/layouts/HomeScreen";
 import { IslandView } from "@/dev/layouts/IslandView";
 import { LockScreen } from "@/dev/layouts/LockScreen";
@@ -18,7 +19,7 @@ export function SystemUi({ environment, model }: SystemUiProps): ReactElement {
   const { phone, services } = environment;
   const screen = useStore(phone.state, (state) => state.screen);
   const colors = usePreviewColors();
-  const activity = null;
+  const activity = useDisplayedActivity(phone, services.liveActivity);
   const islandActivity = model.hasIsland && screen !== "lock" ? activity : null;
   const color = screen === "app" ? colors.text : "#FFFFFF";
   return (

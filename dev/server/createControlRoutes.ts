@@ -2,17 +2,24 @@ import type { FastifyPluginAsync } from "fastify";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 import { FAULT_TARGETS, FAULTS, type ServerState } from "@/dev/protocol";
+import type { FakeApnsServer } from "./apns/startFakeApnsServer";
 import { NORMAL_CONDITIONS } from "./createServerState";
+import { feedControlRoutes } from "./feeds/feedControlRoutes";
+import type { FakeFeedServer } from "./feeds/startFakeFeedServer";
 import type { MarketSimulation } from "./market/createMarketSimulation";
+import type { DevRelay } from "./startDevRelay";
 
 interface ControlTargets {
   state: StoreApi<ServerState>;
   market: MarketSimulation;
+  apns: FakeApnsServer;
+  feedServer: FakeFeedServer;
+  relay: DevRelay;
 }
 
 /** The commands of the control panel and the end-to-end tests. Each takes a JSON body. */
 export function createControlRoutes(targets: ControlTargets): FastifyPluginAsync {
-  const { state, market } = targets;
+  const { state, market, apns, feedServer, relay } = targets;
   const tickerId = z.string();
 
   return async (app) => {
@@ -45,10 +52,16 @@ export function createControlRoutes(targets: ControlTargets): FastifyPluginAsync
     addCommand("market-open", { tickerId, isOpen: z.boolean() }, (body) =>
       market.setMarketOpen(body.tickerId, body.isOpen),
     );
+    addCommand("unregister-token", { token: z.string() }, ({ token }) =>
+      apns.unregisterToken(token),
+    );
     // The clock keeps its offset, because the relay relies on time moving forward.
     addCommand("reset", {}, async () => {
       state.setState(NORMAL_CONDITIONS);
       market.reset();
+      feedServer.reset();
+      await relay.reset();
     });
+    await app.register(feedControlRoutes, { feedServer });
   };
 }

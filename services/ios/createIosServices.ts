@@ -1,13 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createPriceSources } from "@/core/prices/createPriceSources";
 import { systemClock } from "@/core/time/clock";
+import { createRelayClient } from "../relayClient";
 import type { Services } from "../services";
 import { createIosBackgroundTaskService } from "./createIosBackgroundTaskService";
 import { createIosBilling } from "./createIosBilling";
 import { createIosDeviceService } from "./createIosDeviceService";
 import { createIosPushService } from "./createIosPushService";
 import { createIosWidgetService } from "./createIosWidgetService";
+import { IosDatePicker } from "./IosDatePicker";
+import { iosBiometricsService } from "./iosBiometricsService";
 import { iosFileService } from "./iosFileService";
+import { iosLiveActivityService } from "./iosLiveActivityService";
 import { readAppConfig } from "./readAppConfig";
 
 export function createIosServices(): Services {
@@ -22,5 +26,9 @@ export function createIosServices(): Services {
     billing: createIosBilling(),
     widgets: createIosWidgetService(),
     backgroundTask: createIosBackgroundTaskService(),
+    relay: createRelayClient({ baseUrl: config.relayUrl }),
+    liveActivity: iosLiveActivityService,
+    biometrics: iosBiometricsService,
+    DatePicker: IosDatePicker,
   };
 }
