@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import { TextField } from "@/components/ui/TextField";
+import type { AlertRule } from "@/core/alerts/alertRule";
+import { useAlertForm } from "@/hooks/useAlertForm";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { DeleteAlertButton } from "./DeleteAlertButton";
+import { TickerChoices } from "./TickerChoices";
+import { TriggerPriceHint } from "./TriggerPriceHint";
+
+const DEFAULT_MOVE = { thresholdPct: 3, windowMin: 15 };
+
+interface AlertFormSheetProps {
+  /** The ticker that is selected at first. */
+  tickerId: string;
+  /** The rule to edit. Without one, the form creates a rule. */
+  rule?: AlertRule;
+  onClose: () => void;
+}
+
+export function AlertFormSheet({ tickerId, rule, onClose }: AlertFormSheetProps): ReactElement {
+  const form = useAlertForm(rule ?? { tickerId, ...DEFAULT_MOVE }, rule?.id);
+  const isLargeText = useIsLargeText();
+  const rowStyle = isLargeText ? styles.column : styles.row;
+  const cellStyle = !isLargeText && styles.cell;
+
+  function saveAndClose(): void {
+    if (form.submitForm()) onClose();
+  }
+
+  const footer = (
+    <>
+      {form.saveError && (
+        <AppText role="alert" variant="secondary" tone="loss" isCentered>
+          {form.saveError}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        {rule && <DeleteAlertButton rule={rule} onDeleted={onClose} />}
+        <Button label="Save alert" onPress={saveAndClose} style={styles.cell} />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={rule ? "Edit alert" : "New alert"}
+      hasUnsavedChanges={form.hasChanges}
+      footer={footer}
+      onClose={onClose}
+    >
+      <TickerChoices
+        tickerIds={form.watchedTickerIds}
+        selectedTickerId={form.values.tickerId}
+        error={form.errors.tickerId}
+        onSelect={(selectedId) => form.changeValues({ tickerId: selectedId })}
+      />
+      <View style={rowStyle}>
+        <TextField
+          label="Moves by"
+          unit="%"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={form.values.thresholdText}
+          error={form.errors.thresholdText}
+          onChangeText={(thresholdText) => form.changeValues({ thresholdText })}
+          onBlur={form.revealErrors}
+          style={cellStyle}
+        />
+        <TextField
+          label="Within"
+          unit="min"
+          inputMode="numeric"
+          selectTextOnFocus
+          value={form.values.windowText}
+          error={form.errors.windowText}
+          onChangeText={(windowText) => form.changeValues({ windowText })}
+          onBlur={form.revealErrors}
+          style={cellStyle}
+        />
+      </View>
+      <TriggerPriceHint tickerId={form.values.tickerId} condition={form.condition} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 10 },
+  column: { gap: 10 },
+  cell: { flex: 1 },
+});
