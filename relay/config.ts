@@ -1,4 +1,5 @@
 import type { Registration } from "@/core/island/registration";
+import type { BuiltInFeed } from "@/core/news/builtInFeeds";
 
 export type ApnsEnvironment = Registration["apnsEnvironment"];
 
@@ -21,13 +22,6 @@ export interface ApnsConfig {
   connectionCount: number;
 }
 
-export interface NewsFeed {
-  id: string;
-  title: string;
-  url: string;
-  breakingSignal?: "feed" | "titlePrefix";
-}
-
 export interface RelayConfig {
   host: string;
   /** 0 selects a free port. */
@@ -36,7 +30,7 @@ export interface RelayConfig {
   apns: ApnsConfig;
   providers: { coinbaseUrl: string; coinbaseWebSocketUrl: string; yahooUrl: string };
   /** Only feeds with a `breakingSignal` are polled. */
-  newsFeeds: readonly NewsFeed[];
+  newsFeeds: readonly BuiltInFeed[];
   /** The limit for one client address, in one relay process. */
   maxRequestsPerMinute: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */

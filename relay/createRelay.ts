@@ -9,6 +9,7 @@ import { migrateDatabase } from "@/relay/database/migrateDatabase";
 import { createHttpServer } from "@/relay/http/createHttpServer";
 import { getHealth } from "@/relay/http/getHealth";
 import { startIslandScheduler } from "@/relay/island/startIslandScheduler";
+import { startNewsPoller } from "@/relay/news/startNewsPoller";
 import { startNotificationSender } from "@/relay/notifications/startNotificationSender";
 import { createPriceFeed } from "@/relay/prices/createPriceFeed";
 import { deleteInactiveRegistrations } from "@/relay/registration/registrationStore";
@@ -49,6 +50,9 @@ export async function createRelay(options: RelayOptions): Promise<Relay> {
     startIslandScheduler(context, apns, priceFeed),
     startAlertEvaluator(context, priceFeed),
     startNotificationSender(context, apns),
+    ...config.newsFeeds
+      .filter((feed) => feed.breakingSignal)
+      .map((feed) => startNewsPoller(context, feed)),
     startLoop({
       name: "retention",
       intervalMs: HOUR_MS,

@@ -12,7 +12,7 @@ interface LoopOptions {
   intervalMs: number;
   logger: Logger;
   /** Resolves to true when work is left, which skips the wait before the next iteration. */
-  runIteration(): Promise<boolean>;
+  runIteration(stopSignal: AbortSignal): Promise<boolean>;
 }
 
 /** Repeats `runIteration` without overlap. A series of failures is logged once. */
@@ -25,7 +25,7 @@ export function startLoop({ name, intervalMs, logger, runIteration }: LoopOption
     while (!signal.aborted) {
       let hasMoreWork = false;
       try {
-        hasMoreWork = await runIteration();
+        hasMoreWork = await runIteration(signal);
         if (isFailing) logger.info({ loop: name }, "loop recovered");
         isFailing = false;
       } catch (error) {

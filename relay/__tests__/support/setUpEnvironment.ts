@@ -8,7 +8,7 @@ import { startTestEnvironment } from "./startTestEnvironment";
  * Gives the test file a database, and each test an empty table and new fakes. The returned object
  * holds the environment of the current test.
  */
-export function setUpEnvironment(getOptions = () => ({})) {
+export function setUpEnvironment(options = {}) {
   const environment = {};
   let database = null;
 
@@ -18,7 +18,7 @@ export function setUpEnvironment(getOptions = () => ({})) {
   });
   beforeEach(async () => {
     await deleteAllRegistrations(database.url);
-    Object.assign(environment, await startTestEnvironment(database.url, getOptions()));
+    Object.assign(environment, await startTestEnvironment(database.url, options));
   });
   afterEach(() => environment.close());
   afterAll(() => database.drop());

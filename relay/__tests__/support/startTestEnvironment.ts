@@ -1,5 +1,6 @@
 import { Client } from "pg";
 import { pino } from "pino";
+import { systemClock } from "@/core/time/clock";
 import { startFakeApnsServer } from "@/dev/server/apns/startFakeApnsServer";
 import { createMarketSimulation } from "@/dev/server/market/createMarketSimulation";
 import { startFakeCoinbaseServer } from "@/dev/server/providers/startFakeCoinbaseServer";
@@ -40,8 +41,8 @@ export async function getHealth(relay) {
 }
 
 /** Starts fake providers and a fake APNs server on loopback, for relays on `databaseUrl`. */
-export async function startTestEnvironment(databaseUrl, { startMs = START_MS } = {}) {
-  const clock = createTestClock(startMs);
+export async function startTestEnvironment(databaseUrl, { isRealTime = false } = {}) {
+  const clock = isRealTime ? systemClock : createTestClock(START_MS);
   const market = createMarketSimulation({ clock, isCalm: true });
   const [apns, coinbase, yahoo] = await Promise.all([
     startFakeApnsServer({ clock }),

@@ -1,0 +1,28 @@
+import { cp, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { build } from "esbuild";
+
+const RELAY_DIRECTORY = path.join(__dirname, "..");
+
+/** Writes a directory that runs with Node alone. Returns the paths of the bundled files. */
+export async function buildRelay(outputDirectory: string): Promise<string[]> {
+  await rm(outputDirectory, { recursive: true, force: true });
+  const { metafile } = await build({
+    absWorkingDir: path.join(RELAY_DIRECTORY, ".."),
+    entryPoints: [path.join(RELAY_DIRECTORY, "main.ts")],
+    outdir: outputDirectory,
+    bundle: true,
+    platform: "node",
+    target: "node20",
+    sourcemap: true,
+    metafile: true,
+    // An optional binding that pg loads only on request.
+    external: ["pg-native"],
+  });
+  await cp(path.join(RELAY_DIRECTORY, "migrations"), path.join(outputDirectory, "migrations"), {
+    recursive: true,
+  });
+  const manifest = { private: true, type: "commonjs", main: "main.js" };
+  await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest, null, 2));
+  return Object.keys(metafile.inputs);
+}
