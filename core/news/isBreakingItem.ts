@@ -6,6 +6,10 @@ export const MAX_BREAKING_AGE_MS = 15 * MINUTE_MS;
 
 const BREAKING_PREFIX = /^breaking\s*:\s*/i;
 
+export function hasBreakingSignal(title: string, signal: BuiltInFeed["breakingSignal"]): boolean {
+  return signal === "titlePrefix" ? BREAKING_PREFIX.test(title) : signal === "feed";
+}
+
 /** Whether `feed` marks `item` as breaking and the item is recent. An undated item never is. */
 export function isBreakingItem(
   item: Pick<FeedItem, "title" | "publishedAt">,
@@ -15,8 +19,7 @@ export function isBreakingItem(
   if (item.publishedAt === null) return false;
   // The absolute value tolerates a publisher's clock that runs ahead.
   if (Math.abs(nowMs - item.publishedAt) > MAX_BREAKING_AGE_MS) return false;
-  if (feed.breakingSignal === "titlePrefix") return BREAKING_PREFIX.test(item.title);
-  return feed.breakingSignal === "feed";
+  return hasBreakingSignal(item.title, feed.breakingSignal);
 }
 
 /** Returns `title` for display beside a label that already says "Breaking". */

@@ -15,3 +15,15 @@ export function parseWebUrl(text: string, baseUrl?: string): URL | null {
 export function getSiteName(url: string): string {
   return new URL(url).hostname.replace(/^www\./, "");
 }
+
+const TRACKING_PARAMETER = /^(?:utm_\w+|mod|cmpid|fbclid|gclid)=/;
+
+/**
+ * Returns a key that is equal for URLs that differ only in scheme, "www.", a trailing slash or
+ * tracking parameters. Other parameters stay, because some outlets identify a story by them.
+ */
+export function getUrlKey(url: string): string {
+  const [, path = "", query = "", fragment = ""] = /^([^?#]*)\??([^#]*)(.*)$/s.exec(url) ?? [];
+  const parameters = query.split("&").filter((parameter) => !TRACKING_PARAMETER.test(parameter));
+  return `${path.replace(/^https?:\/\/(?:www\.)?|\/$/g, "")}?${parameters.join("&")}${fragment}`;
+}
