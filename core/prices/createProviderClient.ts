@@ -11,12 +11,13 @@ const USER_AGENT = "Mozilla/5.0 (compatible; Skerry/1.0)";
 // A phone would otherwise store the providers' cookies, which identify it across requests.
 const REQUEST_INIT: RequestInit = { headers: { "User-Agent": USER_AGENT }, credentials: "omit" };
 
-/** A poll refreshes prices that are on display. It runs first, but pauses after a 429. */
-export type ProviderPriority = RequestPriority | "poll";
+/** "poll" refreshes prices and "series" loads a day series. Like "background", both pause on 429. */
+export type ProviderPriority = RequestPriority | "poll" | "series";
 
 const QUEUE_PRIORITIES: Record<ProviderPriority, number> = {
-  poll: 2,
-  interactive: 1,
+  poll: 3,
+  interactive: 2,
+  series: 1,
   background: 0,
 };
 

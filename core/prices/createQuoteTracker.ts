@@ -7,7 +7,7 @@ import type { Quote, SourceQuote } from "./quote";
 import { getSourceId, SOURCE_IDS, type SourceId } from "./ticker";
 
 export interface QuoteTracker {
-  /** Replaces the tracked set. Tickers that stay in it keep their price and series. */
+  /** Replaces the tracked set. Tickers that stay keep their state; new ones load in this order. */
   setTickerIds(tickerIds: Iterable<string>): void;
   /** Returns the same object while nothing changed, and undefined before the first price. */
   getQuote(tickerId: string, tzOffsetMin: number): Quote | undefined;
@@ -44,7 +44,7 @@ function createSourceTracker(
     if (!ticker?.acceptQuote(quote)) return false;
     lastSuccessAt = quote.updatedAt;
     // Only a price triggers a lookup, so unknown symbols and failing sources cause none.
-    if (ticker.isSeriesNeeded()) seriesLoader.requestSeries(quote.tickerId, ticker);
+    seriesLoader.requestSeries(quote.tickerId);
     return true;
   }
 
@@ -58,14 +58,19 @@ function createSourceTracker(
     const addedIds = [...tickerIdSet].filter((tickerId) => !tickers.has(tickerId));
     const removedIds = [...tickers.keys()].filter((tickerId) => !tickerIdSet.has(tickerId));
     if (addedIds.length === 0 && removedIds.length === 0) return;
-    for (const tickerId of addedIds) tickers.set(tickerId, createTrackedTicker());
+    // Reversed, so that tickers added together load their series in the order given.
+    for (const tickerId of addedIds.reverse()) {
+      const ticker = createTrackedTicker();
+      tickers.set(tickerId, ticker);
+      seriesLoader.addTicker(tickerId, ticker);
+    }
     for (const tickerId of removedIds) {
       tickers.delete(tickerId);
-      seriesLoader.cancelSeries(tickerId);
+      seriesLoader.removeTicker(tickerId);
     }
     subscription?.unsubscribe();
     if (tickers.size === 0) return;
-    subscription = source.subscribeToQuotes([...tickers.keys()]).subscribe(handleQuotes);
+    subscription = source.subscribeToQuotes([...tickerIdSet]).subscribe(handleQuotes);
   }
 
   return { tickers, setTickerIds, getLastSuccessAt: () => lastSuccessAt };

@@ -1,14 +1,8 @@
 import { MINUTE_MS } from "../time/clock";
 import { getLocalMidnightMs } from "../time/localDay";
 import type { Candle } from "./candle";
-import {
-  buildSparkline,
-  type DayFigures,
-  extendDaySeries,
-  getDayFigures,
-  MISSING_DAY_FIGURES,
-  trimDaySeries,
-} from "./daySeries";
+import { condenseBars, type DayFigures, getDayFigures, MISSING_DAY_FIGURES } from "./dayFigures";
+import { createDaySeries, type DaySeries, extendDaySeries } from "./daySeries";
 import { isQuoteStale } from "./isQuoteStale";
 import type { Quote, SourceQuote } from "./quote";
 
@@ -25,36 +19,76 @@ export interface TrackedTicker {
   getQuote(tzOffsetMin: number, nowMs: number): Quote | undefined;
 }
 
-interface CachedQuote {
-  sourceQuote: SourceQuote;
-  series: Candle[];
+/** What was last computed for one offset. */
+interface OffsetCache {
   midnightMs: number;
-  figures: DayFigures;
-  quote: Quote;
+  completedBars: Candle[] | undefined;
+  condensedBars: Candle[];
+  revision: number;
+  quote?: Quote;
 }
 
 function hasSameValues(a: number[], b: number[]): boolean {
   return a.length === b.length && a.every((value, index) => value === b[index]);
 }
 
+/** Lists each field, because spreading two objects is much slower on this hot path. */
+function buildQuote(
+  source: SourceQuote,
+  figures: DayFigures,
+  sparkline: number[],
+  stale: boolean,
+): Quote {
+  return {
+    tickerId: source.tickerId,
+    name: source.name,
+    kind: source.kind,
+    price: source.price,
+    currency: source.currency,
+    precision: source.precision,
+    isMarketClosed: source.isMarketClosed,
+    delayMin: source.delayMin,
+    updatedAt: source.updatedAt,
+    dayOpen: figures.dayOpen,
+    changePct: figures.changePct,
+    dayLow: figures.dayLow,
+    dayHigh: figures.dayHigh,
+    sparkline,
+    stale,
+  };
+}
+
 export function createTrackedTicker(): TrackedTicker {
-  const cacheByOffset = new Map<number, CachedQuote>();
+  const cacheByOffset = new Map<number, OffsetCache>();
   let sourceQuote: SourceQuote | undefined;
-  let series: Candle[] = [];
+  let series: DaySeries | undefined;
   let sparkline: number[] = [];
   /** The time of the last price before a gap in the series. */
   let gapStartAt: number | undefined;
+  /** Increases with each change of the source quote or the series. */
+  let revision = 0;
 
-  function replaceSeries(nextSeries: Candle[]): void {
+  function replaceSeries(nextSeries: DaySeries): void {
     if (nextSeries === series) return;
     series = nextSeries;
-    const nextSparkline = buildSparkline(series);
+    const nextSparkline = [...series.sparklineStart, series.lastBar.close];
     if (!hasSameValues(nextSparkline, sparkline)) sparkline = nextSparkline;
   }
 
-  function computeFigures(price: number, midnightMs: number): DayFigures {
+  function getOffsetCache(tzOffsetMin: number, midnightMs: number): OffsetCache {
+    const completedBars = series?.completedBars;
+    const cache = cacheByOffset.get(tzOffsetMin);
+    if (cache?.midnightMs === midnightMs && cache.completedBars === completedBars) return cache;
+    const condensedBars = condenseBars(completedBars ?? [], midnightMs);
+    const nextCache = { midnightMs, completedBars, condensedBars, revision, quote: undefined };
+    cacheByOffset.set(tzOffsetMin, nextCache);
+    return nextCache;
+  }
+
+  function computeFigures({ midnightMs, condensedBars }: OffsetCache, price: number): DayFigures {
     const isMidnightInGap = gapStartAt !== undefined && gapStartAt < midnightMs;
-    return isMidnightInGap ? MISSING_DAY_FIGURES : getDayFigures(series, price, midnightMs);
+    if (!series || isMidnightInGap) return MISSING_DAY_FIGURES;
+    return getDayFigures([...condensedBars, series.lastBar], price, midnightMs);
   }
 
   return {
@@ -62,20 +96,21 @@ export function createTrackedTicker(): TrackedTicker {
       if (quote === sourceQuote || !(quote.price > 0)) return false;
       if (sourceQuote && Math.abs(quote.updatedAt - sourceQuote.updatedAt) > MAX_PAUSE_MS) {
         gapStartAt ??= sourceQuote.updatedAt;
-        cacheByOffset.clear();
       }
       sourceQuote = quote;
-      replaceSeries(extendDaySeries(series, quote));
+      revision += 1;
+      if (series) replaceSeries(extendDaySeries(series, quote));
       return true;
     },
 
-    isSeriesNeeded: () =>
-      sourceQuote !== undefined && (series.length === 0 || gapStartAt !== undefined),
+    isSeriesNeeded: () => sourceQuote !== undefined && (!series || gapStartAt !== undefined),
 
     setSeries(candles) {
-      if (!sourceQuote) return;
+      const lastBar = candles.at(-1);
+      if (!sourceQuote || !lastBar) return;
       gapStartAt = undefined;
-      replaceSeries(extendDaySeries(trimDaySeries(candles), sourceQuote));
+      revision += 1;
+      replaceSeries(extendDaySeries(createDaySeries(candles.slice(0, -1), lastBar), sourceQuote));
     },
 
     getQuote(tzOffsetMin, nowMs) {
@@ -83,20 +118,13 @@ export function createTrackedTicker(): TrackedTicker {
       const stale = isQuoteStale(sourceQuote, nowMs);
       // A stale price keeps the change of its own day, because today's is unknown.
       const midnightMs = getLocalMidnightMs(stale ? sourceQuote.updatedAt : nowMs, tzOffsetMin);
-      const cached = cacheByOffset.get(tzOffsetMin);
-      const hasSameFigures =
-        cached?.series === series &&
-        cached.midnightMs === midnightMs &&
-        cached.sourceQuote.price === sourceQuote.price;
-      if (hasSameFigures && cached.sourceQuote === sourceQuote && cached.quote.stale === stale) {
-        return cached.quote;
+      const cache = getOffsetCache(tzOffsetMin, midnightMs);
+      if (cache.revision !== revision || cache.quote?.stale !== stale) {
+        const figures = computeFigures(cache, sourceQuote.price);
+        cache.quote = buildQuote(sourceQuote, figures, sparkline, stale);
+        cache.revision = revision;
       }
-      const figures = hasSameFigures
-        ? cached.figures
-        : computeFigures(sourceQuote.price, midnightMs);
-      const quote = { ...sourceQuote, ...figures, sparkline, stale };
-      cacheByOffset.set(tzOffsetMin, { sourceQuote, series, midnightMs, figures, quote });
-      return quote;
+      return cache.quote;
     },
   };
 }

@@ -226,6 +226,19 @@ describe("tracked set", () => {
     expect(source.getDaySeries).toHaveBeenCalledTimes(4);
   });
 
+  test("loads the series of a ticker added later before the backlog", async () => {
+    const { tracker, source, emitQuotes } = createFixture();
+    const tickerIds = Array.from({ length: 50 }, (_, index) => `mkt:S${index}`);
+    tracker.setTickerIds(tickerIds);
+    tracker.setTickerIds([...tickerIds, "mkt:NEW"]);
+    await emitQuotes(...[...tickerIds, "mkt:NEW"].map((tickerId) => ({ tickerId })));
+    expect(source.getDaySeries.mock.calls.slice(3, 6).flat()).toEqual([
+      "mkt:S3",
+      "mkt:NEW",
+      "mkt:S4",
+    ]);
+  });
+
   test("unsubscribes on stop", () => {
     const { tracker, quotes$ } = createFixture();
     tracker.stop();

@@ -65,7 +65,7 @@ export function createCoinbaseSource(options: CoinbaseSourceOptions): CryptoSour
         interval: DAY_SERIES_INTERVALS.crypto,
         spanMs: DAY_SERIES_SPAN_MS,
         nowMs: clock.getNowMs(),
-        priority: "background",
+        priority: "series",
       }),
 
     subscribeToQuotes: shareQuoteFeed((onQuotes) =>

@@ -2,9 +2,9 @@ import { z } from "zod";
 import { SECOND_MS } from "../../time/clock";
 import { type Candle, type CandleInterval, INTERVAL_MS } from "../candle";
 import { cleanCandles } from "../cleanCandles";
-import { type ProviderClient, ProviderError } from "../createProviderClient";
+import { type ProviderClient, ProviderError, type ProviderPriority } from "../createProviderClient";
 import { createRowsSchema } from "../createRowsSchema";
-import { type RequestPriority, TickerNotFoundError } from "../priceSource";
+import { TickerNotFoundError } from "../priceSource";
 import { getProviderSymbol, isTickerIdOfSource } from "../ticker";
 
 const PAGE_SIZE = 300;
@@ -23,7 +23,7 @@ export interface CandleRequest {
   interval: CandleInterval;
   spanMs: number;
   nowMs: number;
-  priority: RequestPriority;
+  priority: ProviderPriority;
 }
 
 /** Returns the bars of the `spanMs` up to `nowMs`, including the partial newest one. */

@@ -43,7 +43,7 @@ export function createYahooSource({
 
     async getDaySeries(tickerId) {
       const interval = DAY_SERIES_INTERVALS.market;
-      const chart = await fetchYahooChart(context, { tickerId, interval, priority: "background" });
+      const chart = await fetchYahooChart(context, { tickerId, interval, priority: "series" });
       return applyOfficialClose(chart);
     },
 

@@ -1,7 +1,7 @@
 import { type Clock, DAY_MS, MINUTE_MS, SECOND_MS } from "../../time/clock";
 import { type CandleInterval, SPAN_DAYS } from "../candle";
-import { type ProviderClient, ProviderError } from "../createProviderClient";
-import { type RequestPriority, TickerNotFoundError } from "../priceSource";
+import { type ProviderClient, ProviderError, type ProviderPriority } from "../createProviderClient";
+import { TickerNotFoundError } from "../priceSource";
 import { getProviderSymbol, isTickerIdOfSource } from "../ticker";
 import { parseYahooChart, type YahooChart } from "./parseYahooChart";
 import { yahooMetaSchema } from "./yahooMeta";
@@ -14,7 +14,7 @@ const EMPTY_CHART: YahooChart = { meta: yahooMetaSchema.parse({}), candles: [] }
 interface ChartRequest {
   tickerId: string;
   interval: CandleInterval;
-  priority: RequestPriority;
+  priority: ProviderPriority;
 }
 
 async function requestChart(

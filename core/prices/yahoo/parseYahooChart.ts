@@ -2,6 +2,7 @@ import { z } from "zod";
 import { SECOND_MS } from "../../time/clock";
 import { type Candle, type CandleInterval, INTERVAL_MS } from "../candle";
 import { cleanCandles } from "../cleanCandles";
+import { mergeCandles } from "../mergeCandles";
 import { convertToMajorUnits, getCurrencyUnit } from "./minorUnits";
 import { type YahooMeta, yahooMetaSchema } from "./yahooMeta";
 
@@ -69,14 +70,7 @@ function mergeLiveRow(rows: Candle[], intervalMs: number, meta: YahooMeta): Cand
   if (!liveBar || offGridMs === 0) return rows;
   const [previousBar] = cleanCandles([previousRow]);
   if (previousBar?.time !== liveBar.time) return [...rows.slice(0, -1), liveBar];
-  const mergedBar = {
-    ...previousBar,
-    high: Math.max(previousBar.high, liveBar.high),
-    low: Math.min(previousBar.low, liveBar.low),
-    close: liveBar.close,
-    volume: (previousBar.volume ?? 0) + (liveBar.volume ?? 0),
-  };
-  return [...rows.slice(0, -2), mergedBar];
+  return [...rows.slice(0, -2), mergeCandles(previousBar, liveBar)];
 }
 
 export function parseYahooChart(body: unknown, interval: CandleInterval): YahooChart {
