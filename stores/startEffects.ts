@@ -1,9 +1,14 @@
 import { Subscription } from "rxjs";
+import { startAlertsEffects } from "./alerts/startAlertsEffects";
 import { startWriteRetry } from "./persistence/startWriteRetry";
 import { startQuoteSync } from "./quotes/startQuoteSync";
 import type { Runtime } from "./runtime";
 
-const EFFECTS: ((runtime: Runtime) => Subscription)[] = [startWriteRetry, startQuoteSync];
+const EFFECTS: ((runtime: Runtime) => Subscription)[] = [
+  startWriteRetry,
+  startQuoteSync,
+  startAlertsEffects,
+];
 
 /** Connects the stores to the services. The stores must be hydrated. */
 export function startEffects(runtime: Runtime): Subscription {

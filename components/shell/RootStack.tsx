@@ -1,16 +1,27 @@
 import { Stack } from "expo-router/stack";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { useNotificationRouting } from "@/hooks/useNotificationRouting";
+import { useStores } from "@/hooks/useRuntime";
 import { WriteErrorBanner } from "./WriteErrorBanner";
 
 // A native modal would cover toasts, sheets and dialogs, which are drawn in the root view.
 const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom", animationDuration: 260 } as const;
+const FADE_OPTIONS = { animation: "fade" } as const;
 
 export function RootStack(): ReactElement {
+  const isOnboarded = useStore(useStores().onboarding, (state) => state.isComplete);
+  useNotificationRouting();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="search" options={SLIDE_UP_OPTIONS} />
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" options={FADE_OPTIONS} />
+          <Stack.Screen name="search" options={SLIDE_UP_OPTIONS} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="(onboarding)/welcome" options={FADE_OPTIONS} />
+        </Stack.Protected>
       </Stack>
       <WriteErrorBanner />
     </>

@@ -5,6 +5,7 @@ import { AppControls } from "./AppControls";
 import { ClockControls } from "./ClockControls";
 import { FaultControls } from "./FaultControls";
 import { MarketControls } from "./MarketControls";
+import { NotificationControls } from "./NotificationControls";
 import { PhoneControls } from "./PhoneControls";
 
 export function ControlPanel({ environment }: DevEnvironmentProps): ReactElement {
@@ -15,6 +16,7 @@ export function ControlPanel({ environment }: DevEnvironmentProps): ReactElement
       <ClockControls environment={environment} />
       <MarketControls environment={environment} />
       <FaultControls environment={environment} />
+      <NotificationControls environment={environment} />
     </ScrollView>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import type { DevEnvironmentProps } from "@/dev/devEnvironment";
+import { NotificationOverlay } from "@/dev/notifications/NotificationOverlay";
 import { getPhoneModel } from "@/dev/phone/phoneModels";
-import { PhoneOverlays } from "./PhoneOverlays";
 import { SystemUi } from "./SystemUi";
 
 const BOTTOM_INSET = 34;
@@ -26,7 +26,7 @@ export function PhoneFrame({
               {children}
             </View>
             <SystemUi environment={environment} model={model} />
-            <PhoneOverlays environment={environment} />
+            <NotificationOverlay environment={environment} />
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>
       </View>

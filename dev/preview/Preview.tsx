@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useStore } from "zustand";
 import { ControlPanel } from "@/dev/controls/ControlPanel";
 import type { DevEnvironmentProps } from "@/dev/devEnvironment";
+import { NotificationOverlay } from "@/dev/notifications/NotificationOverlay";
 import { PhoneFrame } from "./PhoneFrame";
-import { PhoneOverlays } from "./PhoneOverlays";
 import { usePreviewColors } from "./previewColors";
 
 const MIN_FRAMED_WIDTH = 760;
@@ -24,7 +24,7 @@ export function Preview({
     return (
       <View testID="phone" style={styles.page}>
         {children}
-        <PhoneOverlays environment={environment} />
+        <NotificationOverlay environment={environment} />
       </View>
     );
   }

@@ -1,7 +1,9 @@
 import type { Runtime } from "@/stores/runtime";
+import { loadAlertsSamples } from "./loadAlertsSamples";
 import { loadWatchlistSamples } from "./loadWatchlistSamples";
 
 export function loadSampleData(runtime: Runtime): void {
   runtime.stores.onboarding.setState({ isComplete: true });
   loadWatchlistSamples(runtime);
+  loadAlertsSamples(runtime);
 }
