@@ -61,7 +61,11 @@ function checkAutolinking(): void {
   const packages: LinkedPackage[] = JSON.parse(output).modules;
   const linkedPackage = packages.find(({ pods }) => pods[0]?.podName === "SkerryStoreKit");
   const classNames = linkedPackage?.modules.map((module) => module.class);
-  assert.deepEqual(classNames, ["SkerryStoreKit::SkerryStoreKitModule"], "autolinking missed SkerryStoreKit");
+  assert.deepEqual(
+    classNames,
+    ["SkerryStoreKit::SkerryStoreKitModule"],
+    "autolinking missed SkerryStoreKit",
+  );
 }
 
 checkSyntax().then(() => {

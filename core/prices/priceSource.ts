@@ -14,11 +14,15 @@ export interface PriceSource {
   searchTickers(query: string, signal?: AbortSignal): Promise<Ticker[]>;
   /** Omits tickers that the source does not know or has no price for. */
   getQuotes(tickerIds: string[]): Promise<SourceQuote[]>;
-  /** Oldest first, over `SPAN_DAYS[interval]`. `priority` defaults to "interactive". */
+  /**
+   * Oldest first, over `SPAN_DAYS[interval]`. `priority` defaults to "interactive". With `spanMs`,
+   * a source that pages may return only that much, in fewer requests.
+   */
   getCandles(
     tickerId: string,
     interval: CandleInterval,
     priority?: RequestPriority,
+    spanMs?: number,
   ): Promise<Candle[]>;
   /** Recent bars, oldest first, that give the day open at any offset and the sparkline. */
   getDaySeries(tickerId: string): Promise<Candle[]>;

@@ -81,6 +81,16 @@ test.each([
   expect([candles.length, candles.at(-1).close]).toEqual([count, market.getPrice(tickerId)]);
 });
 
+test("requests five hours of 1m coin candles in one page", async () => {
+  const candles = await sources.crypto.getCandles(
+    "crypto:BTC",
+    "1m",
+    "background",
+    300 * MINUTE_MS,
+  );
+  expect([candles.length, servers.crypto.getRequestCount()]).toEqual([300, 1]);
+});
+
 test("stays within Coinbase's rate limit when many pages are requested at once", async () => {
   const tickerIds = ["crypto:BTC", "crypto:ETH", "crypto:SOL", "crypto:XRP"];
   const series = await Promise.all(tickerIds.map((id) => sources.crypto.getCandles(id, "1m")));

@@ -50,11 +50,11 @@ export function createCoinbaseSource(options: CoinbaseSourceOptions): CryptoSour
       return prices.map(({ coin, price }) => buildCoinQuote(coin, price, clock.getNowMs()));
     },
 
-    getCandles: (tickerId, interval, priority = "interactive") =>
+    getCandles: (tickerId, interval, priority = "interactive", spanMs) =>
       fetchCoinbaseCandles(client, {
         tickerId,
         interval,
-        spanMs: SPAN_DAYS[interval] * DAY_MS,
+        spanMs: spanMs ?? SPAN_DAYS[interval] * DAY_MS,
         nowMs: clock.getNowMs(),
         priority,
       }),
