@@ -29,8 +29,12 @@ const config: ExpoConfig = {
     },
     config: { usesNonExemptEncryption: false },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
-    // Holdings are in AsyncStorage and must not reach iCloud.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      // Holdings are in AsyncStorage and must not reach iCloud.
+      RCTAsyncStorageExcludeFromBackup: true,
+      // Feeds that users add, and their articles, are often plain HTTP.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+    },
     privacyManifests: PRIVACY_MANIFEST,
   },
   plugins: [
@@ -46,7 +50,7 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       {
         image: "./assets/images/splash-light.png",
-        imageWidth: 160,
+        imageWidth: 200,
         backgroundColor: BASE_ROLES.light.background,
         dark: {
           image: "./assets/images/splash-dark.png",

@@ -36,7 +36,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
       transform: {
-        "\\.[jt]s$": [
+        "\\.m?[jt]s$": [
           "babel-jest",
           {
             configFile: false,
@@ -55,6 +55,8 @@ module.exports = {
       displayName: "ios",
       preset: "jest-expo/ios",
       resolver: "react-native-reanimated/jest/resolver",
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      transform: { "\\.mjs$": "babel-jest" },
       testMatch: ["<rootDir>/**/__tests__/**/*.test.{ts,tsx}"],
       testPathIgnorePatterns: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
       transformIgnorePatterns: [

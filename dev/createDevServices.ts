@@ -10,8 +10,10 @@ import { createFakePushService } from "./fakes/createFakePushService";
 import { createFakeStorage } from "./fakes/createFakeStorage";
 import { createFakeStoreKit } from "./fakes/createFakeStoreKit";
 import { createFakeWidgetService } from "./fakes/createFakeWidgetService";
+import { FakeArticleView } from "./fakes/FakeArticleView";
 import { FakeDatePicker } from "./fakes/FakeDatePicker";
 import type { SimulatedPhone } from "./phone/simulatedPhone";
+import { getFakeFeeds } from "./server/feeds/fakeFeeds";
 
 /** `Services` with the stand-ins' own types, which expose their switches. */
 export type DevServices = ReturnType<typeof createDevServices>;
@@ -41,5 +43,7 @@ export function createDevServices(phone: SimulatedPhone) {
     liveActivity: createFakeLiveActivityService(phone),
     biometrics: createFakeBiometrics(),
     DatePicker: FakeDatePicker,
+    builtInFeeds: getFakeFeeds(`${gatewayUrl}/feeds`),
+    ArticleView: FakeArticleView,
   };
 }

@@ -1,5 +1,7 @@
+import type { BuiltInFeed } from "@/core/news/builtInFeeds";
 import type { PriceSources } from "@/core/prices/priceSource";
 import type { Clock } from "@/core/time/clock";
+import type { ArticleView } from "./articleView";
 import type { BackgroundTaskService } from "./backgroundTaskService";
 import type { Billing } from "./billingService";
 import type { BiometricsService } from "./biometricsService";
@@ -27,4 +29,6 @@ export interface Services {
   liveActivity: LiveActivityService;
   biometrics: BiometricsService;
   DatePicker: DatePickerView;
+  builtInFeeds: BuiltInFeed[];
+  ArticleView: ArticleView;
 }

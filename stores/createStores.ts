@@ -1,6 +1,7 @@
 import { createAlertsStores } from "./alerts/createAlertsStores";
 import { createBillingStores } from "./billing/createBillingStores";
 import { createIslandStores } from "./island/createIslandStores";
+import { createNewsStores } from "./news/createNewsStores";
 import type { Persistence } from "./persistence/createPersistence";
 import { createPortfolioStores } from "./portfolio/createPortfolioStores";
 import { createPreferencesStore } from "./preferences/preferencesStore";
@@ -24,5 +25,6 @@ export function createStores(persistence: Persistence) {
     ...createBillingStores(persistence),
     ...createIslandStores(persistence),
     ...createPortfolioStores(persistence),
+    ...createNewsStores(persistence),
   };
 }

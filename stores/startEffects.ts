@@ -3,11 +3,13 @@ import { startAlertsEffects } from "./alerts/startAlertsEffects";
 import { startWriteRetry } from "./persistence/startWriteRetry";
 import { startQuoteSync } from "./quotes/startQuoteSync";
 import type { Runtime } from "./runtime";
+import { startWidgetEffects } from "./widgets/startWidgetEffects";
 
 const EFFECTS: ((runtime: Runtime) => Subscription)[] = [
   startWriteRetry,
   startQuoteSync,
   startAlertsEffects,
+  startWidgetEffects,
 ];
 
 /** Connects the stores to the services. The stores must be hydrated. */

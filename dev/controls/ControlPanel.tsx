@@ -7,6 +7,7 @@ import { FaultControls } from "./FaultControls";
 import { MarketControls } from "./MarketControls";
 import { NotificationControls } from "./NotificationControls";
 import { PhoneControls } from "./PhoneControls";
+import { WidgetControls } from "./WidgetControls";
 
 export function ControlPanel({ environment }: DevEnvironmentProps): ReactElement {
   return (
@@ -17,6 +18,7 @@ export function ControlPanel({ environment }: DevEnvironmentProps): ReactElement
       <MarketControls environment={environment} />
       <FaultControls environment={environment} />
       <NotificationControls environment={environment} />
+      <WidgetControls environment={environment} />
     </ScrollView>
   );
 }

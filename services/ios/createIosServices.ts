@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { BUILT_IN_FEEDS } from "@/core/news/builtInFeeds";
 import { createPriceSources } from "@/core/prices/createPriceSources";
 import { systemClock } from "@/core/time/clock";
 import { createRelayClient } from "../relayClient";
@@ -8,6 +9,7 @@ import { createIosBilling } from "./createIosBilling";
 import { createIosDeviceService } from "./createIosDeviceService";
 import { createIosPushService } from "./createIosPushService";
 import { createIosWidgetService } from "./createIosWidgetService";
+import { IosArticleView } from "./IosArticleView";
 import { IosDatePicker } from "./IosDatePicker";
 import { iosBiometricsService } from "./iosBiometricsService";
 import { iosFileService } from "./iosFileService";
@@ -30,5 +32,7 @@ export function createIosServices(): Services {
     liveActivity: iosLiveActivityService,
     biometrics: iosBiometricsService,
     DatePicker: IosDatePicker,
+    builtInFeeds: BUILT_IN_FEEDS,
+    ArticleView: IosArticleView,
   };
 }

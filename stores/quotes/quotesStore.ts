@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { MISSING_DAY_FIGURES } from "@/core/prices/daySeries";
+import { MISSING_DAY_FIGURES } from "@/core/prices/dayFigures";
 import type { Quote } from "@/core/prices/quote";
 
 interface QuotesState {
