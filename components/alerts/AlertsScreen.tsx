@@ -7,6 +7,7 @@ import type { AlertRule } from "@/core/alerts/alertRule";
 import { useStores } from "@/hooks/useRuntime";
 import { AlertFormSheet } from "./AlertFormSheet";
 import { AlertRuleList } from "./AlertRuleList";
+import { AlertSyncBanner } from "./AlertSyncBanner";
 import { AlertsEmptyState } from "./AlertsEmptyState";
 import { NotificationsOffBanner } from "./NotificationsOffBanner";
 
@@ -33,6 +34,7 @@ export function AlertsScreen({ initialTickerId }: AlertsScreenProps): ReactEleme
       </StackHeader>
       <ScreenContent>
         <NotificationsOffBanner />
+        <AlertSyncBanner />
         {rules.length > 0 ? (
           <AlertRuleList rules={rules} onPressRule={editRule} />
         ) : (

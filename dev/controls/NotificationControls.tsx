@@ -14,6 +14,7 @@ export function NotificationControls({ environment }: DevEnvironmentProps): Reac
   const { push } = environment.services;
   const { onboarding } = useStores();
   const { permission, notifications } = useStore(push.state);
+  const note = `Delivered: ${notifications.length}. To trigger an alert, move its ticker's price.`;
   return (
     <ControlSection title="Notifications">
       <ControlChoice
@@ -31,7 +32,7 @@ export function NotificationControls({ environment }: DevEnvironmentProps): Reac
         onPress={() => onboarding.setState({ isComplete: false })}
       />
       <ControlNote>
-        {`Delivered: ${notifications.length}. To trigger an alert, move its ticker's price.`}
+        {note}
       </ControlNote>
     </ControlSection>
   );
