@@ -52,7 +52,10 @@ test("acceptance check 9: a 1.2% move within 3 min sends one notification and no
   ]);
 });
 
-test("a Lock Screen notification describes the move and opens its ticker", async ({ page, preview }) => {
+test("a Lock Screen notification describes the move and opens its ticker", async ({
+  page,
+  preview,
+}) => {
   const notification = preview.phone.getByTestId("notification");
   await preview.setPrice(ETH, 2000);
   await preview.advanceClock(20 * MINUTE_MS);
@@ -74,7 +77,10 @@ test("a Lock Screen notification describes the move and opens its ticker", async
   await expect(page).toHaveURL(/\/ticker\/crypto(:|%3A)ETH$/);
 });
 
-test("a tap that launches the app opens its ticker above the watchlist", async ({ page, preview }) => {
+test("a tap that launches the app opens its ticker above the watchlist", async ({
+  page,
+  preview,
+}) => {
   const pendingTap = { data: { type: "alert", tickerId: ETH } };
 
   await preview.openApp({

@@ -1,10 +1,15 @@
 import { expect, test } from "./support/fixtures";
 
-test("onboarding leads to the empty watchlist on the first launch only", async ({ page, preview }) => {
+test("onboarding leads to the empty watchlist on the first launch only", async ({
+  page,
+  preview,
+}) => {
   await preview.openApp({ isFirstLaunch: true });
 
   await preview.getButton("Continue").click();
-  await expect(preview.app.getByRole("heading", { name: /Know the moment/ })).toBeInViewport({ ratio: 1 });
+  await expect(preview.app.getByRole("heading", { name: /Know the moment/ })).toBeInViewport({
+    ratio: 1,
+  });
   await preview.getButton("Continue").click();
   await preview.getButton("Get started").click();
   await preview.phone.getByRole("button", { name: "Allow", exact: true }).click();

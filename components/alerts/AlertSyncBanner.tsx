@@ -9,10 +9,17 @@ export function AlertSyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const relayStatus = useStore(useStores().islandStatus, (state) => state.relayStatus);
   if (!isOnline) {
-    return <Banner icon="cloud-off-outline" text="You're offline. Changes apply when you reconnect." />;
+    return (
+      <Banner icon="cloud-off-outline" text="You're offline. Changes apply when you reconnect." />
+    );
   }
   if (relayStatus === "unreachable" || relayStatus === "refused") {
-    return <Banner icon="cloud-alert-outline" text="Can't reach the alert service. Your changes are saved, but not active yet." />;
+    return (
+      <Banner
+        icon="cloud-alert-outline"
+        text="Can't reach the alert service. Your changes are saved, but not active yet."
+      />
+    );
   }
   return null;
 }

@@ -31,9 +31,7 @@ export function NotificationControls({ environment }: DevEnvironmentProps): Reac
         label="Show onboarding"
         onPress={() => onboarding.setState({ isComplete: false })}
       />
-      <ControlNote>
-        {note}
-      </ControlNote>
+      <ControlNote>{note}</ControlNote>
     </ControlSection>
   );
 }

@@ -52,7 +52,11 @@ scene("alert list", async ({ page, preview, capture }) => {
   const rules = [
     buildAlertRule("crypto:BTC", { lastFiredAt: nowMs - HOUR_MS }),
     buildAlertRule("mkt:NVDA", { thresholdPct: 2, windowMin: 30 }),
-    buildAlertRule("mkt:^GSPC", { thresholdPct: 1.25, windowMin: 240, lastFiredAt: nowMs - 50 * HOUR_MS }),
+    buildAlertRule("mkt:^GSPC", {
+      thresholdPct: 1.25,
+      windowMin: 240,
+      lastFiredAt: nowMs - 50 * HOUR_MS,
+    }),
     buildAlertRule("crypto:ETH", { thresholdPct: 5, windowMin: 60, enabled: false }),
   ];
   await Promise.all([
