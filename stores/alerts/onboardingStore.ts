@@ -11,6 +11,5 @@ export function createOnboardingStore(persistence: Persistence): OnboardingStore
     version: 1,
     schema: stateSchema,
     initialState: { isComplete: false },
-    isKeptOnReset: true,
   });
 }

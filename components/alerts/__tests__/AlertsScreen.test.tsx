@@ -18,7 +18,8 @@ async function renderScreenWithRule(permission: NotificationPermission = "grante
   return runtime;
 }
 
-const pressButton = (name: string | RegExp) => fireEvent.press(screen.getByRole("button", { name }));
+const pressButton = (name: string | RegExp) =>
+  fireEvent.press(screen.getByRole("button", { name }));
 
 async function createEthRule() {
   await pressButton("New alert");

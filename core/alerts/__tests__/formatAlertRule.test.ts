@@ -5,7 +5,9 @@ describe("formatAlertCondition", () => {
     ["crypto:BTC", 3, "en-US", "BTC ±3% in 15 min"],
     ["mkt:^GSPC", 1.25, "de-DE", "S&P 500 ±1,25% in 15 min"],
   ])("formats %s at %d percent in %s", (tickerId, thresholdPct, locale, expectedText) => {
-    expect(formatAlertCondition({ tickerId, thresholdPct, windowMin: 15 }, locale)).toBe(expectedText);
+    expect(formatAlertCondition({ tickerId, thresholdPct, windowMin: 15 }, locale)).toBe(
+      expectedText,
+    );
   });
 });
 

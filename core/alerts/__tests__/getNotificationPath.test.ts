@@ -2,7 +2,9 @@ import { getNotificationPath } from "../getNotificationPath";
 
 describe("getNotificationPath", () => {
   it("routes an alert to its ticker", () => {
-    expect(getNotificationPath({ type: "alert", tickerId: "mkt:^GSPC" })).toBe("/ticker/mkt%3A%5EGSPC");
+    expect(getNotificationPath({ type: "alert", tickerId: "mkt:^GSPC" })).toBe(
+      "/ticker/mkt%3A%5EGSPC",
+    );
   });
 
   it("routes news to its article", () => {
@@ -11,10 +13,12 @@ describe("getNotificationPath", () => {
     );
   });
 
-  it.each([undefined, { type: "unknown" }, { type: "alert", tickerId: "BTC" }, { type: "news", link: "tel:123" }])(
-    "returns null for %j",
-    (data) => {
-      expect(getNotificationPath(data)).toBeNull();
-    },
-  );
+  it.each([
+    undefined,
+    { type: "unknown" },
+    { type: "alert", tickerId: "BTC" },
+    { type: "news", link: "tel:123" },
+  ])("returns null for %j", (data) => {
+    expect(getNotificationPath(data)).toBeNull();
+  });
 });

@@ -6,16 +6,27 @@ const PERCENT_RANGE_ERROR = "Choose between 0.5 and 50 percent";
 const MINUTE_RANGE_ERROR = "Choose between 1 and 240 minutes";
 
 function parseValues(values = {}, locale = "en-US") {
-  return parseAlertForm({ tickerId: BTC, thresholdText: "3", windowText: "15", ...values }, [BTC], locale);
+  return parseAlertForm(
+    { tickerId: BTC, thresholdText: "3", windowText: "15", ...values },
+    [BTC],
+    locale,
+  );
 }
 
 describe("parseAlertForm", () => {
   it.each([
     ["0.5", "1", 0.5, 1],
     ["50", "240", 50, 240],
-  ])("accepts the limits %s percent and %s min", (thresholdText, windowText, thresholdPct, windowMin) => {
-    expect(parseValues({ thresholdText, windowText }).condition).toEqual({ tickerId: BTC, thresholdPct, windowMin });
-  });
+  ])(
+    "accepts the limits %s percent and %s min",
+    (thresholdText, windowText, thresholdPct, windowMin) => {
+      expect(parseValues({ thresholdText, windowText }).condition).toEqual({
+        tickerId: BTC,
+        thresholdPct,
+        windowMin,
+      });
+    },
+  );
 
   it.each([
     ["0.49", PERCENT_RANGE_ERROR],
@@ -25,7 +36,10 @@ describe("parseAlertForm", () => {
     ["1.2.3", PERCENT_RANGE_ERROR],
     ["1.234", "Use at most two decimals"],
   ])("rejects the threshold %j", (thresholdText, expectedError) => {
-    expect(parseValues({ thresholdText })).toEqual({ condition: null, errors: { thresholdText: expectedError } });
+    expect(parseValues({ thresholdText })).toEqual({
+      condition: null,
+      errors: { thresholdText: expectedError },
+    });
   });
 
   it.each([
@@ -34,7 +48,10 @@ describe("parseAlertForm", () => {
     ["", MINUTE_RANGE_ERROR],
     ["7.5", "Use whole minutes"],
   ])("rejects the window %j", (windowText, expectedError) => {
-    expect(parseValues({ windowText })).toEqual({ condition: null, errors: { windowText: expectedError } });
+    expect(parseValues({ windowText })).toEqual({
+      condition: null,
+      errors: { windowText: expectedError },
+    });
   });
 
   it("rejects a ticker that is not in the watchlist", () => {
@@ -57,7 +74,9 @@ describe("parseAlertForm", () => {
     const locales = fc.constantFrom("en-US", "de-DE", "fr-FR", "ar-EG");
     fc.assert(
       fc.property(conditions, locales, (condition, locale) => {
-        expect(parseValues(getAlertFormValues(condition, locale), locale).condition).toEqual(condition);
+        expect(parseValues(getAlertFormValues(condition, locale), locale).condition).toEqual(
+          condition,
+        );
       }),
       { seed: 1 },
     );

@@ -26,7 +26,9 @@ describe("createIosPushService", () => {
     createIosPushService();
 
     const handler = notifications.setNotificationHandler.mock.lastCall?.[0];
-    expect(await handler?.handleNotification(RESPONSE.notification)).toMatchObject({ shouldShowBanner: true });
+    expect(await handler?.handleNotification(RESPONSE.notification)).toMatchObject({
+      shouldShowBanner: true,
+    });
   });
 
   it("reports a tap while the app runs", () => {

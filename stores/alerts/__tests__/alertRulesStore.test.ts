@@ -23,7 +23,9 @@ function createFullStore() {
 
 describe("saveRule", () => {
   it("creates an enabled rule that has not fired", () => {
-    expect(createStoreWithRule().getState().rules).toEqual([{ id: "first", ...BTC, enabled: true, lastFiredAt: null }]);
+    expect(createStoreWithRule().getState().rules).toEqual([
+      { id: "first", ...BTC, enabled: true, lastFiredAt: null },
+    ]);
   });
 
   it("refuses a new rule with the condition of another", () => {
@@ -84,13 +86,16 @@ describe("recordFiredTimes", () => {
     ["equal", { [BTC_KEY]: 1000 }],
     ["earlier", { [BTC_KEY]: 500 }],
     ["missing", {}],
-  ])("leaves the state untouched when the relay's time is %s", (_description, lastFiredAtByRule) => {
-    const store = createStoreWithRule();
-    store.recordFiredTimes({ [BTC_KEY]: 1000 });
-    const previousState = store.getState();
+  ])(
+    "leaves the state untouched when the relay's time is %s",
+    (_description, lastFiredAtByRule) => {
+      const store = createStoreWithRule();
+      store.recordFiredTimes({ [BTC_KEY]: 1000 });
+      const previousState = store.getState();
 
-    store.recordFiredTimes(lastFiredAtByRule);
+      store.recordFiredTimes(lastFiredAtByRule);
 
-    expect(store.getState()).toBe(previousState);
-  });
+      expect(store.getState()).toBe(previousState);
+    },
+  );
 });

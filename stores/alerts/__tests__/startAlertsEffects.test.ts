@@ -32,13 +32,19 @@ describe("startAlertsEffects", () => {
   it("holds no token before permission is granted", async () => {
     const { stores } = await launchWithoutPermission();
 
-    expect(stores.notifications.getState()).toEqual({ permission: "undetermined", pushToken: null });
+    expect(stores.notifications.getState()).toEqual({
+      permission: "undetermined",
+      pushToken: null,
+    });
   });
 
   it("fetches the token after permission is granted in Settings", async () => {
     const { services, stores } = await launchWithPermission();
 
-    expect(stores.notifications.getState()).toEqual({ permission: "granted", pushToken: await services.push.getToken() });
+    expect(stores.notifications.getState()).toEqual({
+      permission: "granted",
+      pushToken: await services.push.getToken(),
+    });
   });
 
   it("drops the token after permission is revoked in Settings", async () => {
