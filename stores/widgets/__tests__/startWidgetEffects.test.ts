@@ -1,10 +1,11 @@
+import type { Subscription } from "rxjs";
 import { PALETTES } from "@/constants/palettes";
 import { getSampleTicker } from "@/dev/sampleData/getSampleTicker";
 import { buildQuote } from "@/dev/testing/buildQuote";
 import { createTestRuntime } from "@/dev/testing/createTestRuntime";
 import { startWidgetEffects, WRITE_INTERVAL_MS } from "../startWidgetEffects";
 
-let subscription;
+let subscription: Subscription;
 
 async function startApp(screen = "app") {
   const writeSnapshot = jest.fn();
