@@ -1,5 +1,5 @@
 import type { Entitlement } from "@/core/billing/entitlement";
-import type { Plan, PlanId } from "@/core/billing/plan";
+import type { PlanId, PlanList } from "@/core/billing/plan";
 
 type StoreFailure = "cancelled" | "offline" | "failed";
 
@@ -14,7 +14,7 @@ export type RestoreResult =
 
 export interface Billing {
   /** Rejects when the App Store is unreachable or offers no plan. */
-  getPlans(): Promise<Plan[]>;
+  getPlans(): Promise<PlanList>;
   /** Never rejects. */
   purchasePlan(planId: PlanId): Promise<PurchaseResult>;
   /** Asks the customer to authenticate, so only a button may call it. Never rejects. */

@@ -50,9 +50,9 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
 
     async getPlans() {
       const productIds = Object.values(PRODUCT_ID_BY_PLAN);
-      const plans = buildPlans(await storeKit.getProducts(productIds));
-      if (plans.length === 0) throw new Error(`no product found for ${productIds.join(", ")}`);
-      return plans;
+      const [firstPlan, ...otherPlans] = buildPlans(await storeKit.getProducts(productIds));
+      if (!firstPlan) throw new Error(`no product found for ${productIds.join(", ")}`);
+      return [firstPlan, ...otherPlans];
     },
 
     onChange(listener) {

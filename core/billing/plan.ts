@@ -24,6 +24,8 @@ export interface Plan {
   trial: Period | null;
 }
 
+export type PlanList = [Plan, ...Plan[]];
+
 export function findPlanId(productId: string): PlanId | undefined {
   return PLAN_IDS.find((planId) => PRODUCT_ID_BY_PLAN[planId] === productId);
 }
