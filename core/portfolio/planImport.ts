@@ -1,5 +1,5 @@
 import { getProviderSymbol, getSourceId, isTickerIdOfSource, type Ticker } from "../prices/ticker";
-import { convertToMajorUnit } from "./csv/costUnit";
+import { convertToMajorUnit, UNIT_NAMES_BY_CURRENCY } from "./csv/costUnit";
 import { type ImportError, type ImportQuestion, Rejection } from "./csv/importIssue";
 import type { HoldingRow } from "./csv/readRow";
 import { countLots, getFieldError, type Holding, type LotFields } from "./holding";
@@ -24,13 +24,6 @@ export interface PlanContext extends MatchContext {
   holdings: Holding[];
   today: string;
 }
-
-/** Exchanges in these currencies quote hundredths, so a bare cost can be in either unit. */
-export const UNIT_NAMES_BY_CURRENCY: Partial<Record<string, { minor: string; major: string }>> = {
-  GBP: { minor: "pence", major: "pounds" },
-  ZAR: { minor: "cents", major: "rand" },
-  ILS: { minor: "agorot", major: "shekels" },
-};
 
 /** A row that states its type and currency, as an export does, outlives the ticker's delisting. */
 function findTicker(tickerId: string, row: HoldingRow, context: PlanContext): Ticker | Rejection {

@@ -36,6 +36,13 @@ const CURRENCIES_BY_SIGN = new Map([
   ["KR", ["SEK", "NOK", "DKK", "ISK"]],
 ]);
 
+/** Exchanges in these currencies quote hundredths, so a bare cost can be in either unit. */
+export const UNIT_NAMES_BY_CURRENCY: Partial<Record<string, { minor: string; major: string }>> = {
+  GBP: { minor: "pence", major: "pounds" },
+  ZAR: { minor: "cents", major: "rand" },
+  ILS: { minor: "agorot", major: "shekels" },
+};
+
 /** Returns undefined if `text` is not a currency sign or code. */
 export function parseCostUnit(text: string): CostUnit | undefined {
   const sign = text.toUpperCase().replace(/\.$/, "");

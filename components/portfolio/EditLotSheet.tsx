@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from "react";
+import { shallow } from "zustand/shallow";
+import { Button } from "@/components/ui/Button";
+import type { Lot } from "@/core/portfolio/holding";
+import { buildLotForm, parseLotForm } from "@/core/portfolio/lotForm";
+import type { Ticker } from "@/core/prices/ticker";
+import { useLocale, useRuntime } from "@/hooks/useRuntime";
+import { deleteLots } from "@/stores/portfolio/lotActions";
+import { FieldPair } from "./FieldPair";
+import { HoldingsSheet } from "./HoldingsSheet";
+import { LotFormFields } from "./LotFormFields";
+import { LotTickerHeader } from "./LotTickerHeader";
+
+interface EditLotSheetProps {
+  ticker: Ticker;
+  lot: Lot;
+  onClose: () => void;
+}
+
+export function EditLotSheet({ ticker, lot, onClose }: EditLotSheetProps): ReactElement {
+  const runtime = useRuntime();
+  const locale = useLocale();
+  const savedForm = buildLotForm(lot, locale);
+  const [form, setForm] = useState(savedForm);
+  const [hasTriedSaving, setHasTriedSaving] = useState(false);
+
+  function saveLot(): void {
+    setHasTriedSaving(true);
+    const { fields } = parseLotForm(form, locale);
+    if (!fields) return;
+    runtime.stores.holdings.replaceLots(ticker.id, [{ ...lot, ...fields }]);
+    onClose();
+  }
+
+  function deleteLot(): void {
+    deleteLots(runtime, { ticker, lots: [lot] });
+    onClose();
+  }
+
+  return (
+    <HoldingsSheet
+      title="Edit lot"
+      hasUnsavedChanges={!shallow(form, savedForm)}
+      footer={
+        <FieldPair>
+          <Button mode="destructive" label="Delete lot" onPress={deleteLot} />
+          <Button label="Save" onPress={saveLot} />
+        </FieldPair>
+      }
+      onClose={onClose}
+    >
+      <LotTickerHeader ticker={ticker} />
+      <LotFormFields
+        ticker={ticker}
+        form={form}
+        hasTriedSaving={hasTriedSaving}
+        onChange={setForm}
+      />
+    </HoldingsSheet>
+  );
+}
