@@ -48,7 +48,8 @@ export function createImportSession(runtime: Runtime): ImportSession {
   let parsed: ParsedHoldings = { rows: [], errors: [], questions: [] };
   let latestUpdateId = 0;
 
-  const refuseFile = (fileError: string): void => store.setState({ status: "fileError", fileError });
+  const refuseFile = (fileError: string): void =>
+    store.setState({ status: "fileError", fileError });
 
   async function updatePlan(): Promise<void> {
     const updateId = ++latestUpdateId;
