@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { RelayStatus } from "@/core/island/getIslandPhase";
 
 interface IslandStatusState {
   areActivitiesEnabled: boolean;
-  /** The outcome of the latest request to the relay since the app came to the foreground. */
-  relayStatus: "unknown" | "accepted" | "refused" | "unreachable";
+  relayStatus: RelayStatus;
 }
 
 /** What the island depends on outside the app. It is checked again on every foreground. */

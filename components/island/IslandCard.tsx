@@ -1,0 +1,104 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { getToneColors, type Tone } from "@/constants/tones";
+import { formatCountdown } from "@/core/format/formatTime";
+import type { IslandPhase } from "@/core/island/getIslandPhase";
+import { MAX_ISLAND_TICKERS } from "@/core/island/registration";
+import { useAppTheme } from "@/hooks/useAppTheme";
+import { useIslandSummary, useIslandTickerIds } from "@/hooks/useIsland";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { FreeTimeBar } from "./FreeTimeBar";
+import { IslandButton } from "./IslandButton";
+
+interface PhaseText {
+  title: string;
+  tone: Tone;
+  /** What happened, and what comes next. */
+  note?: string;
+}
+
+const TEXT_BY_PHASE: Record<IslandPhase, PhaseText> = {
+  off: { title: "Island is off", tone: "muted" },
+  starting: { title: "Starting island…", tone: "primary" },
+  live: { title: "Island is live", tone: "gain" },
+  stale: {
+    title: "Waiting for prices",
+    tone: "warning",
+    note: "Prices that stopped updating stay dimmed until they return.",
+  },
+  offline: { title: "Island is offline", tone: "warning" },
+  unreachable: {
+    title: "Reconnecting…",
+    tone: "warning",
+    note: "Can't reach Skerry's server. The island may not update after you leave the app.",
+  },
+  checking: { title: "Island ended", tone: "muted" },
+  ended: { title: "Island ended", tone: "muted" },
+  limitReached: {
+    title: "Free time is up",
+    tone: "muted",
+    note: "You get 5 more minutes at midnight. Pro has no limit.",
+  },
+  disabled: {
+    title: "Live Activities are off",
+    tone: "warning",
+    note: "The island needs them. Turn on Live Activities for Skerry in Settings.",
+  },
+};
+
+function getPlanText(phase: IslandPhase, freeSecondsLeft: number | null): string {
+  if (freeSecondsLeft === null) return "Pro";
+  if (phase === "checking") return "checking free time…";
+  return `${formatCountdown(freeSecondsLeft)} free left today`;
+}
+
+export function IslandCard(): ReactElement {
+  const theme = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const tickerCount = useIslandTickerIds().length;
+  const { phase, freeSecondsLeft } = useIslandSummary();
+  const { title, tone, note } = TEXT_BY_PHASE[phase];
+  const isStacked = isLargeText || phase === "ended" || phase === "checking" || phase === "disabled";
+
+  return (
+    <Card testID="island-card" style={styles.card}>
+      <View style={[styles.header, !isStacked && styles.row]}>
+        <View accessible style={[styles.texts, !isStacked && styles.rowTexts]}>
+          <View style={styles.titleRow}>
+            <View style={[styles.dot, { backgroundColor: getToneColors(theme, tone).color }]} />
+            <AppText variant="title" style={styles.title}>
+              {title}
+            </AppText>
+          </View>
+          <AppText variant="secondary" tone="muted" isNumeric>
+            {phase === "disabled"
+              ? note
+              : `${tickerCount} of ${MAX_ISLAND_TICKERS} tickers · ${getPlanText(phase, freeSecondsLeft)}`}
+          </AppText>
+        </View>
+        <IslandButton phase={phase} />
+      </View>
+      {freeSecondsLeft !== null && phase !== "disabled" && (
+        <FreeTimeBar secondsLeft={phase === "checking" ? 0 : freeSecondsLeft} />
+      )}
+      {note && phase !== "disabled" && (
+        <AppText variant="secondary" tone={tone}>
+          {note}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 14, gap: 10 },
+  header: { gap: 10 },
+  row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  texts: { gap: 2 },
+  rowTexts: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 7 },
+  title: { flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

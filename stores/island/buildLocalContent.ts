@@ -1,0 +1,41 @@
+import { getDecimalSeparator } from "@/core/format/decimalSeparator";
+import { type ActivityProps, buildActivityProps } from "@/core/island/buildActivityProps";
+import { STALE_AFTER_MS } from "@/core/prices/quote";
+import { SECOND_MS } from "@/core/time/clock";
+import type { ActivityContent } from "@/services/liveActivityService";
+import type { Runtime } from "../runtime";
+import { getIslandTickerIds } from "../watchlist/watchlistStore";
+import { getLocalTime } from "./freeTime";
+
+/** Builds the island's props from the app's own quotes, which are all stale while it is offline. */
+export function buildLocalProps(
+  runtime: Runtime,
+  tickerIds: string[],
+  rotationIndex: number,
+): ActivityProps {
+  const { services, stores } = runtime;
+  const { quotesById, isOnline } = stores.quotes.getState();
+  return buildActivityProps({
+    ...getLocalTime(runtime),
+    tickerIds,
+    rotationIndex,
+    getQuote(tickerId) {
+      const quote = quotesById[tickerId];
+      return quote && !isOnline ? { ...quote, stale: true } : quote;
+    },
+    pillMode: stores.islandSettings.getState().pillMode,
+    decimalSeparator: getDecimalSeparator(services.device.locale),
+  });
+}
+
+/** Builds an update for the tickers on the island, of which there must be at least one. */
+export function buildLocalContent(runtime: Runtime, rotationIndex: number): ActivityContent {
+  const tickerIds = getIslandTickerIds(runtime.stores.watchlist.getState().items);
+  const nowMs = runtime.services.clock.getNowMs();
+  return {
+    props: buildLocalProps(runtime, tickerIds, rotationIndex),
+    // Push timestamps are whole seconds. Backdating lets a push from this second replace the update.
+    createdAt: nowMs - SECOND_MS,
+    staleAt: nowMs + STALE_AFTER_MS,
+  };
+}
