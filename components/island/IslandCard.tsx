@@ -7,8 +7,8 @@ import { formatCountdown } from "@/core/format/formatTime";
 import type { IslandPhase } from "@/core/island/getIslandPhase";
 import { MAX_ISLAND_TICKERS } from "@/core/island/registration";
 import { useAppTheme } from "@/hooks/useAppTheme";
-import { useIslandSummary, useIslandTickerIds } from "@/hooks/useIsland";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { useIslandSummary, useIslandTickerIds } from "@/hooks/useIsland";
 import { FreeTimeBar } from "./FreeTimeBar";
 import { IslandButton } from "./IslandButton";
 
@@ -60,7 +60,8 @@ export function IslandCard(): ReactElement {
   const tickerCount = useIslandTickerIds().length;
   const { phase, freeSecondsLeft } = useIslandSummary();
   const { title, tone, note } = TEXT_BY_PHASE[phase];
-  const isStacked = isLargeText || phase === "ended" || phase === "checking" || phase === "disabled";
+  const isStacked =
+    isLargeText || phase === "ended" || phase === "checking" || phase === "disabled";
 
   return (
     <Card testID="island-card" style={styles.card}>

@@ -27,7 +27,11 @@ export function buildRegistrationContent(input: RegistrationInput): Registration
   const { activity, settings, pushToken, newsFeedIds, decimalSeparator } = input;
   const alerts = input.alertRules
     .filter((rule) => rule.enabled && pushToken !== null)
-    .map(({ tickerId, thresholdPct, windowMin }) => ({ symbol: tickerId, thresholdPct, windowMin }));
+    .map(({ tickerId, thresholdPct, windowMin }) => ({
+      symbol: tickerId,
+      thresholdPct,
+      windowMin,
+    }));
   const hasNotifications = alerts.length > 0 || (settings.newsNotify && newsFeedIds.length > 0);
   return {
     pushToken: hasNotifications && pushToken ? pushToken : undefined,

@@ -103,7 +103,10 @@ export async function sendRegistration(
       freeSecondsLeft: getRemainingFreeSeconds(runtime) ?? undefined,
     });
     if (!isSameDevice()) return;
-    stores.registration.setState({ hasRelayWork: hasRelayWork(content), lastGoodSettings: settings });
+    stores.registration.setState({
+      hasRelayWork: hasRelayWork(content),
+      lastGoodSettings: settings,
+    });
     applyResponse(runtime, content, response);
     stores.islandStatus.setState({ relayStatus: "accepted" });
   } catch (error) {

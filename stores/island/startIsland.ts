@@ -5,12 +5,7 @@ import { buildLocalContent } from "./buildLocalContent";
 import { getRemainingFreeSeconds } from "./freeTime";
 
 export type StartOutcome =
-  | "started"
-  | "alreadyRunning"
-  | "noTickers"
-  | "disabled"
-  | "limitReached"
-  | "failed";
+  "started" | "alreadyRunning" | "noTickers" | "disabled" | "limitReached" | "failed";
 
 /** Asks iOS for a new activity and makes it the session's. Returns whether iOS allowed it. */
 export function requestActivity(runtime: Runtime, type: "started" | "renewed"): boolean {

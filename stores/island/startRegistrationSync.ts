@@ -122,7 +122,11 @@ export function startRegistrationSync(runtime: Runtime): Subscription {
   );
 
   // Inputs also change in the background, when iOS wakes the app to deliver an activity token.
-  const subscription = merge(observeRequestInputs(runtime), ticks$, refresh$.pipe(tap(refreshRegistration)))
+  const subscription = merge(
+    observeRequestInputs(runtime),
+    ticks$,
+    refresh$.pipe(tap(refreshRegistration)),
+  )
     .pipe(auditTime(0, asapScheduler))
     .subscribe(sendNextRequest);
   return subscription;
