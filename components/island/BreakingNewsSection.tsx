@@ -24,7 +24,9 @@ export function BreakingNewsSection(): ReactElement {
   return (
     <Section
       title="Breaking news"
-      footnote={hasBuiltInFeed ? undefined : "Turn on a built-in feed in Manage feeds to get these."}
+      footnote={
+        hasBuiltInFeed ? undefined : "Turn on a built-in feed in Manage feeds to get these."
+      }
     >
       <ListGroup>
         <ListRow

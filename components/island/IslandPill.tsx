@@ -36,7 +36,10 @@ function FreshnessBar({ staleAt }: { staleAt: number }): ReactElement {
   );
 }
 
-function getTrailingLines({ featured, pillMode }: ActivityProps): Omit<PillTextProps, "fontSize">[] {
+function getTrailingLines({
+  featured,
+  pillMode,
+}: ActivityProps): Omit<PillTextProps, "fontSize">[] {
   const isStale = featured.status === "stale";
   const price = { text: featured.compactPrice };
   const change = {
@@ -45,7 +48,9 @@ function getTrailingLines({ featured, pillMode }: ActivityProps): Omit<PillTextP
   };
   const firstLine = pillMode === "change" ? change : price;
   if (isStale) return [firstLine, { text: featured.time }];
-  return pillMode === "priceChange" && featured.status !== "noPrice" ? [price, change] : [firstLine];
+  return pillMode === "priceChange" && featured.status !== "noPrice"
+    ? [price, change]
+    : [firstLine];
 }
 
 interface IslandPillProps {

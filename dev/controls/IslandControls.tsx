@@ -21,6 +21,7 @@ export function IslandControls({ environment }: DevEnvironmentProps): ReactEleme
   const { areActivitiesEnabled, isTokenWithheld } = useStore(liveActivity.state);
   const sessionState = useStore(islandSession, (session) => session.state);
   const relayStatus = useStore(islandStatus, (status) => status.relayStatus);
+  const statusText = `Session: ${sessionState}. Last request to the relay: ${relayStatus}.`;
 
   // The relay reads the count only when an activity starts.
   function setFreeSeconds(secondsLeft: number): void {
@@ -43,7 +44,12 @@ export function IslandControls({ environment }: DevEnvironmentProps): ReactEleme
 
   return (
     <ControlSection title="Island">
-      <ControlChoice label="Free time" options={FREE_TIME_OPTIONS} value={-1} onChange={setFreeSeconds} />
+      <ControlChoice
+        label="Free time"
+        options={FREE_TIME_OPTIONS}
+        value={-1}
+        onChange={setFreeSeconds}
+      />
       <ControlButton label="Dismiss activity" onPress={liveActivity.dismissActivities} />
       <ControlButton label="Lock for 8 h" onPress={passLifetime} />
       <ControlButton label="Rotate token" onPress={liveActivity.rotateTokens} />
@@ -57,9 +63,7 @@ export function IslandControls({ environment }: DevEnvironmentProps): ReactEleme
         isOn={!areActivitiesEnabled}
         onPress={toggleActivities}
       />
-      <ControlNote>
-        Session: {sessionState}. Last request to the relay: {relayStatus}.
-      </ControlNote>
+      <ControlNote>{statusText}</ControlNote>
     </ControlSection>
   );
 }
