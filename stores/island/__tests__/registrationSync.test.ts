@@ -14,7 +14,11 @@ type App = Awaited<ReturnType<typeof launchApp>>;
 async function launchWithRule() {
   const app = await launchApp();
   app.stores.notifications.setState({ permission: "granted", pushToken: PUSH_TOKEN });
-  app.stores.alertRules.saveRule(RULE_ID, { tickerId: "crypto:BTC", thresholdPct: 1, windowMin: 5 });
+  app.stores.alertRules.saveRule(RULE_ID, {
+    tickerId: "crypto:BTC",
+    thresholdPct: 1,
+    windowMin: 5,
+  });
   await app.settle();
   return app;
 }
@@ -98,7 +102,9 @@ describe("when to register", () => {
     expect(app.getRequests()).toHaveLength(2);
 
     await answerRequest();
-    expect(app.getRequests().map(({ islandSettings }) => islandSettings.rotateSec)).toEqual([10, 3, 5]);
+    expect(app.getRequests().map(({ islandSettings }) => islandSettings.rotateSec)).toEqual([
+      10, 3, 5,
+    ]);
   });
 
   test("records when the relay last fired a rule", async () => {
