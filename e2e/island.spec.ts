@@ -7,7 +7,9 @@ const PRICE = /\d{2},\d{3}/;
 const CLOCK_TIME = /\d\d:\d\d/;
 const PAYWALL_TEXT = "You have used today's 5 free minutes.";
 
-test("acceptance check 3: with change only, the pill shows only the change", async ({ preview }) => {
+test("acceptance check 3: with change only, the pill shows only the change", async ({
+  preview,
+}) => {
   await preview.openApp({ tickerIds: BTC });
   await startIsland(preview);
   await expect(preview.island).toContainText(PRICE);
@@ -25,7 +27,9 @@ test("acceptance check 3: with change only, the pill shows only the change", asy
   await expect(preview.island).toHaveText(/^BTC[+−]?[\d.]+%$/);
 });
 
-test("acceptance check 4: Lock Screen prices change every 10 s for a minute", async ({ preview }) => {
+test("acceptance check 4: Lock Screen prices change every 10 s for a minute", async ({
+  preview,
+}) => {
   await preview.openApp({ tickerIds: BTC });
   await startIsland(preview);
   await preview.showScreen("Lock Screen");
@@ -53,7 +57,9 @@ test("acceptance check 5: airplane mode dims the island, and it recovers", async
   await expect(preview.island.locator('[style*="opacity: 0.55"]')).toHaveCount(0);
 });
 
-test("acceptance check 5: with the app closed, the bar empties and then iOS dims", async ({ preview }) => {
+test("acceptance check 5: with the app closed, the bar empties and then iOS dims", async ({
+  preview,
+}) => {
   await preview.openApp({ tickerIds: BTC });
   await startIsland(preview);
   await expect(preview.island).toContainText("%");
@@ -68,7 +74,9 @@ test("acceptance check 5: with the app closed, the bar empties and then iOS dims
   await expect(getLockScreenActivity(preview)).toContainText(/Not live · last price \d\d:\d\d/);
 });
 
-test("acceptance check 6: the island ends at the free limit, and the Paywall shows once", async ({ preview }) => {
+test("acceptance check 6: the island ends at the free limit, and the Paywall shows once", async ({
+  preview,
+}) => {
   await preview.openApp({ tickerIds: BTC });
   await preview.pressControl("Free time: 10 s");
   await expect(preview.getText(/0:10 free left today/)).toBeVisible();
@@ -100,7 +108,9 @@ test("acceptance check 7: five minutes are available again after midnight", asyn
   await startIsland(preview);
 });
 
-test("an island dismissed after 60 s restarts an hour later with about 4 minutes left", async ({ preview }) => {
+test("an island dismissed after 60 s restarts an hour later with about 4 minutes left", async ({
+  preview,
+}) => {
   await preview.openApp({ tickerIds: BTC });
   const firstToken = await startIsland(preview);
   await preview.showScreen("Lock Screen");
@@ -128,7 +138,9 @@ test("a double tap starts the island, which rotates on after a relaunch", async 
   await expect(preview.island).toContainText(nextSymbol);
 });
 
-test("acceptance check 12: Island Settings explains a phone without the island", async ({ preview }) => {
+test("acceptance check 12: Island Settings explains a phone without the island", async ({
+  preview,
+}) => {
   await preview.openApp({ path: "/settings/island", modelId: "iPhone14,4" });
   await expect(
     preview.getText("This phone has no island; Lock Screen and widgets still work."),

@@ -17,7 +17,9 @@ test.each([
   [429, false],
   [503, false],
 ])("status %i gives isRefusal %s", async (status, isRefusal) => {
-  await expect(putRegistration(new Response("{}", { status }))).rejects.toMatchObject({ isRefusal });
+  await expect(putRegistration(new Response("{}", { status }))).rejects.toMatchObject({
+    isRefusal,
+  });
 });
 
 test("reads Retry-After in seconds", async () => {
@@ -26,5 +28,7 @@ test("reads Retry-After in seconds", async () => {
 });
 
 test("treats a captive portal's page as no answer", async () => {
-  await expect(putRegistration(new Response("<html>"))).rejects.not.toBeInstanceOf(RelayStatusError);
+  await expect(putRegistration(new Response("<html>"))).rejects.not.toBeInstanceOf(
+    RelayStatusError,
+  );
 });

@@ -7,7 +7,7 @@ import type { Runtime } from "../runtime";
 import { getIslandTickerIds } from "../watchlist/watchlistStore";
 import { getLocalTime } from "./freeTime";
 
-/** Builds the island's props from the app's own quotes, which are all stale while it is offline. */
+/** Builds the island's props from the app's own quotes. Offline, only closing prices stay valid. */
 export function buildLocalProps(
   runtime: Runtime,
   tickerIds: string[],
@@ -21,7 +21,7 @@ export function buildLocalProps(
     rotationIndex,
     getQuote(tickerId) {
       const quote = quotesById[tickerId];
-      return quote && !isOnline ? { ...quote, stale: true } : quote;
+      return quote && !isOnline && !quote.isMarketClosed ? { ...quote, stale: true } : quote;
     },
     pillMode: stores.islandSettings.getState().pillMode,
     decimalSeparator: getDecimalSeparator(services.device.locale),

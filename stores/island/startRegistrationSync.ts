@@ -2,6 +2,7 @@ import { asapScheduler, auditTime, filter, merge, Observable, type Subscription,
 import { shallow } from "zustand/shallow";
 import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { hasRelayWork } from "@/core/island/buildRegistration";
+import { getRunningActivity } from "@/core/island/islandSession";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { RelayStatusError } from "@/services/relayClient";
 import { observeStore } from "../observeStore";
@@ -56,7 +57,9 @@ export function startRegistrationSync(runtime: Runtime): Subscription {
       }
       return null;
     }
-    const key = JSON.stringify(content);
+    // An activity that has just ended is sent again unchanged, to get the relay's report on it.
+    const isRunning = getRunningActivity(stores.islandSession.getState()) !== null;
+    const key = JSON.stringify([content, isRunning]);
     if (key === sentKey && registration.deviceId !== null) return null;
     return {
       key,

@@ -7,7 +7,10 @@ test.each([
   ["iPhone18,4", true],
   ["iPhone18,5", false],
 ])("the known model %s gives %s whatever the inset", (modelId, expected) => {
-  expect([hasDynamicIsland(modelId, 47), hasDynamicIsland(modelId, 59)]).toEqual([expected, expected]);
+  expect([hasDynamicIsland(modelId, 47), hasDynamicIsland(modelId, 59)]).toEqual([
+    expected,
+    expected,
+  ]);
 });
 
 test.each(["iPhone25,1", "arm64", null])("the inset decides for the model %s", (modelId) => {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { createTestPhone } from "@/dev/testing/createTestRuntime";
 import { getLocalTime } from "../freeTime";
 import { startIsland } from "../startIsland";
@@ -99,10 +99,10 @@ describe("at the limit", () => {
   });
 
   test("owes no Paywall when the app is next opened on a later day", async () => {
-    const app = await launchApp();
+    const app = await launchAt("2027-01-13T23:00:00-05:00");
     await app.start();
     await app.showScreen("lock");
-    await app.advance(DAY_MS);
+    await app.advance(2 * HOUR_MS);
     await app.showScreen("app");
     expect(app.getSession()).toMatchObject({ state: "idle", isPaywallDue: false });
   });
