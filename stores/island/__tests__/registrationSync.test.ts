@@ -8,17 +8,14 @@ import { buildResponse, launchApp } from "./support/launchApp";
 const NETWORK_ERROR = new TypeError("Network request failed");
 const PUSH_TOKEN = "ab".repeat(32);
 const RULE_ID = "3f0c1f0e-7a53-4c52-9a55-0d6f1f1c2b11";
+const RULE_CONDITION = { tickerId: "crypto:BTC", thresholdPct: 1, windowMin: 5 };
 
 type App = Awaited<ReturnType<typeof launchApp>>;
 
 async function launchWithRule() {
   const app = await launchApp();
   app.stores.notifications.setState({ permission: "granted", pushToken: PUSH_TOKEN });
-  app.stores.alertRules.saveRule(RULE_ID, {
-    tickerId: "crypto:BTC",
-    thresholdPct: 1,
-    windowMin: 5,
-  });
+  app.stores.alertRules.saveRule(RULE_ID, RULE_CONDITION);
   await app.settle();
   return app;
 }
@@ -214,7 +211,7 @@ describe("Reset all data", () => {
   test("registers under a new deviceId afterwards", async () => {
     const app = await launchWithRule();
     await resetData(app);
-    app.stores.islandSettings.updateSettings({ newsNotify: true });
+    app.stores.alertRules.saveRule(RULE_ID, RULE_CONDITION);
     await app.settle();
     expect(new Set(app.getRequests().map(({ deviceId }) => deviceId)).size).toBe(2);
   });
