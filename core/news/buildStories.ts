@@ -1,4 +1,4 @@
-import { DAY_MS } from "../time/clock";
+import { DAY_MS, HOUR_MS } from "../time/clock";
 import type { BuiltInFeed } from "./builtInFeeds";
 import type { Feed } from "./feed";
 import { hasBreakingSignal, removeBreakingPrefix } from "./isBreakingItem";
@@ -15,7 +15,12 @@ export interface Story {
   title: string;
   link: string;
   publishedAt: number;
-  isBreaking: boolean;
+  isMarkedBreaking: boolean;
+}
+
+/** A story that its feed marked as breaking is labelled so for an hour. */
+export function isStoryBreaking(story: Story, nowMs: number): boolean {
+  return story.isMarkedBreaking && nowMs - story.publishedAt <= HOUR_MS;
 }
 
 function getTitleKey(title: string): string {
@@ -44,15 +49,15 @@ export function buildStories(
   for (const { feedId, title, link, publishedAt } of sortNewestFirst(items).reverse()) {
     const source = sourceById.get(feedId);
     if (source === undefined) continue;
-    const isBreaking = hasBreakingSignal(title, signalById.get(feedId));
+    const isMarkedBreaking = hasBreakingSignal(title, signalById.get(feedId));
     const story = {
       key: getUrlKey(link),
       feedId,
       source,
-      title: isBreaking ? removeBreakingPrefix(title) : title,
+      title: isMarkedBreaking ? removeBreakingPrefix(title) : title,
       link,
       publishedAt,
-      isBreaking,
+      isMarkedBreaking,
     };
     const titleKey = getTitleKey(story.title);
     if (storiesByKey.has(story.key) || isSyndicatedCopy(story, storiesByTitleKey.get(titleKey)))

@@ -13,6 +13,8 @@ import {
 /** Returns the ids of the tickers that `title` mentions, in order of appearance. */
 export type TickerMatcher = (title: string) => string[];
 
+type NamedTicker = Pick<Ticker, "id" | "symbol" | "name" | "kind">;
+
 /** An occurrence of a term in a headline. */
 interface Mention {
   title: string;
@@ -46,7 +48,7 @@ function createTerm(
   return { words: splitWords(text.toLowerCase()), tickerId, isMatch };
 }
 
-function buildSymbolTerms({ id, symbol, kind }: Ticker): Term[] {
+function buildSymbolTerms({ id, symbol, kind }: NamedTicker): Term[] {
   if (kind !== "stock" && kind !== "crypto") return [];
   const baseSymbol = symbol.replace(/[.-].*/, "");
   const cashtag = createTerm(`$${baseSymbol}`, id);
@@ -70,7 +72,7 @@ function getShortName(name: string): string {
   return words.join(" ");
 }
 
-function buildNameTerm(name: string, { id, kind }: Ticker): Term {
+function buildNameTerm(name: string, { id, kind }: NamedTicker): Term {
   const isAmbiguous = AMBIGUOUS_NAMES.has(name.toLowerCase());
   return createTerm(name, id, ({ firstWord, nextWord }) => {
     if (isAmbiguous && !FINANCE_WORDS.has(nextWord)) return false;
@@ -79,7 +81,7 @@ function buildNameTerm(name: string, { id, kind }: Ticker): Term {
   });
 }
 
-function buildTerms(ticker: Ticker): Term[] {
+function buildTerms(ticker: NamedTicker): Term[] {
   const names = [...(ALIASES_BY_TICKER_ID[ticker.id] ?? [])];
   const label = getDisplaySymbol(ticker.id);
   if (label !== ticker.symbol) names.push(label);
@@ -115,7 +117,7 @@ function findTickerIds(title: string, termsByFirstWord: Map<string | undefined, 
 }
 
 /** The matcher examines each distinct title once, in time independent of the number of tickers. */
-export function createTickerMatcher(tickers: Ticker[]): TickerMatcher {
+export function createTickerMatcher(tickers: NamedTicker[]): TickerMatcher {
   const unrelatedTerms = UNRELATED_PHRASES.map((phrase) => createTerm(phrase, null));
   const termsByFirstWord = new Map<string | undefined, Term[]>();
   for (const term of [...tickers.flatMap(buildTerms), ...unrelatedTerms]) {

@@ -18,3 +18,7 @@ export class FeedError extends Error {
     this.reason = reason;
   }
 }
+
+export function getFeedErrorReason(error: unknown): FeedErrorReason {
+  return error instanceof FeedError ? error.reason : "unreachable";
+}

@@ -65,8 +65,8 @@ function buildConditionalHeaders(headers: Headers): Record<string, string> {
   };
 }
 
-async function readFeed(response: Response): Promise<FetchedFeed> {
-  const { ok, status, headers, url } = response;
+async function readFeed(response: Response, requestUrl: string): Promise<FetchedFeed> {
+  const { ok, status, headers } = response;
   if (!ok) {
     await response.body?.cancel();
     const reason = status === 404 || status === 410 ? "notFound" : "refused";
@@ -76,7 +76,7 @@ async function readFeed(response: Response): Promise<FetchedFeed> {
   try {
     const text = legacyHookDecode(bytes, getDeclaredEncoding(headers, bytes));
     return {
-      ...parseFeedDocument(text, url),
+      ...parseFeedDocument(text, response.url || requestUrl),
       conditionalHeaders: buildConditionalHeaders(headers),
     };
   } catch (cause) {
@@ -103,7 +103,7 @@ export async function fetchFeed(
       url,
       { ...options, headers, credentials: "omit" },
       async (response) =>
-        conditionalHeaders && response.status === 304 ? null : readFeed(response),
+        conditionalHeaders && response.status === 304 ? null : readFeed(response, url),
     );
   } catch (cause) {
     if (cause instanceof FeedError) throw cause;

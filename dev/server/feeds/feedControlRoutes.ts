@@ -15,9 +15,9 @@ export const feedControlRoutes: FastifyPluginAsync<{ feedServer: FakeFeedServer 
     feedServer.publishBreakingItem(breakingSchema.parse(request.body ?? {})),
   );
 
-  app.post("/feeds/broken", async (request, reply) => {
+  app.post("/feeds/broken", async (request) => {
     const { outletId, isBroken } = brokenSchema.parse(request.body);
     feedServer.setFeedBroken(outletId, isBroken);
-    return reply.code(204).send();
+    return { outletId, isBroken };
   });
 };
