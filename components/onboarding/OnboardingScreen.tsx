@@ -27,7 +27,7 @@ const CARDS = [
   },
   {
     title: "Know the moment\nit moves",
-    message: "Choose a percentage and a time window. Skerry sends one notification for each move.",
+    message: "Choose a percentage and a time window. You get one notification per move.",
     illustration: <AlertIllustration />,
   },
   {

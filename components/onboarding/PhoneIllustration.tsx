@@ -30,7 +30,7 @@ export function PhoneIllustration({
         </LinearGradient>
         <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-          <Stop offset="0.82" stopColor={colors.background} stopOpacity={1} />
+          <Stop offset="0.72" stopColor={colors.background} stopOpacity={1} />
         </LinearGradient>
       </Defs>
       <Rect
