@@ -1,3 +1,4 @@
+export const PORTFOLIO_PATH = "/portfolio";
 export const MANAGE_PATH = "/portfolio/manage";
 export const IMPORT_PATH = "/portfolio/import";
 

@@ -14,6 +14,8 @@ const QUANTITY_FRACTION_DIGITS = 8;
 export interface FigureFormatter {
   formatQuantity(quantity: Big | string): string;
   formatUnitCost(cost: Big | string): string;
+  /** Such as 40 at $182.50. */
+  formatPurchase(quantity: Big | string, cost: Big | string): string;
   formatMoney(amount: Big | undefined): string;
   formatSignedMoney(amount: Big | null | undefined): string;
   /** The amount and the percentage, such as +$20.00 (+10.00%). */
@@ -36,25 +38,32 @@ export function createFigureFormatter(options: FigureFormatOptions): FigureForma
   const roundMoney = (amount: Big): number => amount.round(digits).toNumber();
   const mask = (text: string): string => (isHidden ? HIDDEN_VALUE : text);
 
+  function formatQuantity(quantity: Big | string): string {
+    // A quantity below 0.0001 gets the digits for five significant ones.
+    const wideDigits = Math.min(4 - Big(quantity).e, MAX_FRACTION_DIGITS);
+    const maxFractionDigits = Math.max(QUANTITY_FRACTION_DIGITS, wideDigits);
+    return mask(
+      formatNumber(Number(quantity), { locale, minFractionDigits: 0, maxFractionDigits }),
+    );
+  }
+
+  function formatUnitCost(cost: Big | string): string {
+    return mask(formatPrice(Number(cost), { locale, currency }));
+  }
+
   function formatSignedMoney(amount: Big | null | undefined): string {
     return amount ? mask(formatSignedNumber(roundMoney(amount), moneyFormat)) : MISSING_VALUE;
   }
 
   return {
     formatSignedMoney,
-    formatUnitCost: (cost) => mask(formatPrice(Number(cost), { locale, currency })),
+    formatQuantity,
+    formatUnitCost,
+    formatPurchase: (quantity, cost) =>
+      mask(`${formatQuantity(quantity)} at ${formatUnitCost(cost)}`),
     formatMoney: (amount) =>
       amount ? mask(formatNumber(roundMoney(amount), moneyFormat)) : MISSING_VALUE,
     getMoneyDirection: (amount) => getDirection(amount ? roundMoney(amount) : null, digits),
-
-    formatQuantity(quantity) {
-      // A quantity below 0.0001 gets the digits for five significant ones.
-      const wideDigits = Math.min(4 - Big(quantity).e, MAX_FRACTION_DIGITS);
-      const maxFractionDigits = Math.max(QUANTITY_FRACTION_DIGITS, wideDigits);
-      return mask(
-        formatNumber(Number(quantity), { locale, minFractionDigits: 0, maxFractionDigits }),
-      );
-    },
 
     formatProfit(figures) {
       if (!figures) return MISSING_VALUE;
@@ -69,8 +78,11 @@ export function formatCalendarDate(date: string): string {
   return format(parseISO(date), "MMM d, yyyy");
 }
 
+export function formatInteger(value: number, locale: string): string {
+  return formatNumber(value, { locale, minFractionDigits: 0, maxFractionDigits: 0 });
+}
+
 /** Formats a count with its regular noun, such as "1 lot" or "2,000 lots". */
 export function formatCount(count: number, noun: string, locale: string): string {
-  const number = formatNumber(count, { locale, minFractionDigits: 0, maxFractionDigits: 0 });
-  return `${number} ${noun}${count === 1 ? "" : "s"}`;
+  return `${formatInteger(count, locale)} ${noun}${count === 1 ? "" : "s"}`;
 }

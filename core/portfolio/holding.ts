@@ -83,3 +83,15 @@ export function mergeHoldings(holdings: Holding[], additions: Holding[]): Holdin
   }
   return [...holdingsById.values()];
 }
+
+export function replaceLotsById(lots: Lot[], replacements: Lot[]): Lot[] {
+  const replacementsById = new Map(replacements.map((lot) => [lot.id, lot]));
+  return lots.map((lot) => replacementsById.get(lot.id) ?? lot);
+}
+
+/** Returns the newest purchase first, and lots without a date last. */
+export function sortLotsByDate(lots: Lot[]): Lot[] {
+  return [...lots].sort(
+    ({ purchaseDate: a = "" }, { purchaseDate: b = "" }) => Number(a < b) - Number(a > b),
+  );
+}

@@ -59,7 +59,7 @@ function resolveCost(
   const question: ImportQuestion = {
     id: `unit:${id}`,
     kind: "unit",
-    prompt: symbol,
+    prompt: `${symbol} on line ${row.line}`,
     options: [
       { value: "minor", label: `${row.costPerUnit} ${names.minor}` },
       { value: "major", label: `${row.costPerUnit} ${names.major}` },

@@ -1,6 +1,6 @@
 import Big from "big.js";
 import type { Ticker } from "../prices/ticker";
-import type { Holding } from "./holding";
+import type { LotFields } from "./holding";
 
 /** The sums over a holding's lots. No part of it depends on a price. */
 export interface Position {
@@ -15,7 +15,10 @@ export interface Position {
 }
 
 /** `today` is the user's calendar date as YYYY-MM-DD. */
-export function aggregatePosition({ ticker, lots }: Holding, today: string): Position {
+export function aggregatePosition(
+  { ticker, lots }: { ticker: Ticker; lots: LotFields[] },
+  today?: string,
+): Position {
   let quantity = Big(0);
   let cost = Big(0);
   let quantityBoughtToday = Big(0);
@@ -24,7 +27,7 @@ export function aggregatePosition({ ticker, lots }: Holding, today: string): Pos
     const lotCost = Big(lot.quantity).times(lot.costPerUnit);
     quantity = quantity.plus(lot.quantity);
     cost = cost.plus(lotCost);
-    if (lot.purchaseDate === today) {
+    if (today && lot.purchaseDate === today) {
       quantityBoughtToday = quantityBoughtToday.plus(lot.quantity);
       costBoughtToday = costBoughtToday.plus(lotCost);
     }

@@ -1,5 +1,6 @@
-import type Big from "big.js";
+import Big from "big.js";
 import type { Quote } from "../prices/quote";
+import type { LotFields } from "./holding";
 import type { Position } from "./position";
 
 export type ValuationQuote = Pick<Quote, "price" | "dayOpen" | "currency" | "stale">;
@@ -42,6 +43,10 @@ export function valuePosition(position: Position, quote: ValuationQuote | undefi
     quote.dayOpen === null ? null : value.minus(getOpeningValue(position, quote.dayOpen));
   const figures = buildFigures(value, position.cost, todayProfit);
   return { position, currency, figures, isStale: quote.stale };
+}
+
+export function valueLot({ quantity, costPerUnit }: LotFields, price: number): Figures {
+  return buildFigures(Big(quantity).times(price), Big(quantity).times(costPerUnit), null);
 }
 
 const cacheByPosition = new WeakMap<Position, { quoteKey: string; valuation: Valuation }>();

@@ -5,6 +5,7 @@ import {
   holdingSchema,
   type Lot,
   mergeHoldings,
+  replaceLotsById,
 } from "@/core/portfolio/holding";
 import type { PersistedStore, Persistence } from "@/stores/persistence/createPersistence";
 
@@ -54,8 +55,7 @@ export function createHoldingsStore(persistence: Persistence): HoldingsStore {
     },
 
     replaceLots(tickerId, lots) {
-      const lotsById = new Map(lots.map((lot) => [lot.id, lot]));
-      updateLots(tickerId, (heldLots) => heldLots.map((lot) => lotsById.get(lot.id) ?? lot));
+      updateLots(tickerId, (heldLots) => replaceLotsById(heldLots, lots));
     },
 
     removeLots(tickerId, lots) {

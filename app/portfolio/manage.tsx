@@ -1,0 +1,1 @@
+export { ManageHoldingsScreen as default } from "@/components/portfolio/ManageHoldingsScreen";

@@ -1,0 +1,62 @@
+import { useRouter } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/ui/Button";
+import { CircleButton } from "@/components/ui/CircleButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen, ScreenContent } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/TabHeader";
+import { useHoldingsVisibility } from "@/hooks/useHoldingsLock";
+import { useHoldings, useIsAwaitingPrices } from "@/hooks/usePortfolio";
+import { useQuoteSubscription } from "@/hooks/useQuote";
+import { AddHoldingSheet } from "./AddHoldingSheet";
+import { HideBalancesButton } from "./HideBalancesButton";
+import { HoldingsGate } from "./HoldingsGate";
+import { PositionList } from "./PositionList";
+import { IMPORT_PATH, MANAGE_PATH } from "./portfolioRoutes";
+
+export function PortfolioScreen(): ReactElement {
+  const router = useRouter();
+  const holdings = useHoldings();
+  const isVisible = useHoldingsVisibility() === "visible";
+  const [isAdding, setIsAdding] = useState(false);
+  useQuoteSubscription(holdings.map(({ ticker }) => ticker.id));
+  const isAwaitingPrices = useIsAwaitingPrices(holdings.length);
+  const hasHoldings = holdings.length > 0;
+
+  return (
+    <Screen>
+      <TabHeader title="Portfolio">
+        {isVisible && hasHoldings && <HideBalancesButton />}
+        <CircleButton
+          icon="dots-horizontal"
+          label="Manage holdings"
+          onPress={() => router.navigate(MANAGE_PATH)}
+        />
+        {isVisible && hasHoldings && (
+          <CircleButton icon="plus" label="Add holding" onPress={() => setIsAdding(true)} />
+        )}
+      </TabHeader>
+      <HoldingsGate>
+        {hasHoldings ? (
+          <PositionList holdings={holdings} isAwaitingPrices={isAwaitingPrices} />
+        ) : (
+          <ScreenContent>
+            <EmptyState
+              icon="chart-donut"
+              title="No holdings yet"
+              message="Add what you own to see its value, profit and loss. Holdings stay on this phone and are never uploaded."
+            >
+              <Button icon="plus" label="Add holding" onPress={() => setIsAdding(true)} />
+              <Button
+                mode="text"
+                label="Import from CSV"
+                onPress={() => router.navigate(IMPORT_PATH)}
+              />
+            </EmptyState>
+          </ScreenContent>
+        )}
+      </HoldingsGate>
+      {isAdding && <AddHoldingSheet onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}
