@@ -1,7 +1,7 @@
 import { MAX_CUSTOM_FEEDS } from "@/core/news/feed";
 import { TEST_START_MS } from "@/dev/testing/buildQuote";
 import { createTestRuntime, type TestRuntime } from "@/dev/testing/createTestRuntime";
-import { type FeedStub, stubFeedRequests } from "@/dev/testing/stubFeedRequests";
+import { type FeedStub, stubFeedRequests } from "./stubFeedRequests";
 import { addCustomFeed } from "../addCustomFeed";
 import { refreshFeeds } from "../refreshFeeds";
 import { removeCustomFeed } from "../removeCustomFeed";

@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { renderFeed } from "@/dev/server/feeds/renderPages";
 
 export interface FeedStub {
