@@ -1,4 +1,6 @@
 const ELLIPSIS = "…";
+/** A control character, escaped twice. */
+const MAX_CODE_POINT_BYTES = 7;
 const EMPTY_STRING_BYTES = JSON.stringify(JSON.stringify("")).length;
 const encoder = new TextEncoder();
 
@@ -10,12 +12,10 @@ export function getPayloadBytes(text: string): number {
 /** Truncates `text` at a code point so that it takes at most `maxBytes` of a push. */
 export function truncateForPayload(text: string, maxBytes: number): string {
   if (getPayloadBytes(text) <= maxBytes) return text;
-  let remainingBytes = maxBytes - getPayloadBytes(ELLIPSIS);
-  let prefix = "";
-  for (const codePoint of text) {
-    remainingBytes -= getPayloadBytes(codePoint);
-    if (remainingBytes < 0) break;
-    prefix += codePoint;
+  const codePoints = Array.from(text).slice(0, maxBytes);
+  const getExcessBytes = (): number => getPayloadBytes(codePoints.join("") + ELLIPSIS) - maxBytes;
+  for (let excessBytes = getExcessBytes(); excessBytes > 0; excessBytes = getExcessBytes()) {
+    codePoints.splice(-Math.ceil(excessBytes / MAX_CODE_POINT_BYTES));
   }
-  return prefix.trimEnd() + ELLIPSIS;
+  return codePoints.join("").trimEnd() + ELLIPSIS;
 }

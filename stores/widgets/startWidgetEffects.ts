@@ -9,12 +9,13 @@ import {
   skipWhile,
   switchMap,
 } from "rxjs";
-import { SECOND_MS } from "@/core/time/clock";
+import { MINUTE_MS } from "@/core/time/clock";
 import { observeStore } from "@/stores/observeStore";
 import type { Runtime } from "@/stores/runtime";
 import { writeWidgetSnapshot } from "./writeWidgetSnapshot";
 
-export const WRITE_INTERVAL_MS = 15 * SECOND_MS;
+/** Widgets are out of sight while the app is in front, so these writes only guard against a crash. */
+export const WRITE_INTERVAL_MS = MINUTE_MS;
 
 /** Emits once at first, promptly after the user's edits, and at a limited rate for fetched data. */
 function observeChanges({ stores }: Runtime): Observable<unknown> {
