@@ -1,6 +1,10 @@
 import { Subscription } from "rxjs";
 import { startAlertsEffects } from "./alerts/startAlertsEffects";
+import { startBillingEffects } from "./billing/startBillingEffects";
+import { startIslandEffects } from "./island/startIslandEffects";
+import { startNewsEffects } from "./news/startNewsEffects";
 import { startWriteRetry } from "./persistence/startWriteRetry";
+import { startHoldingsLock } from "./portfolio/holdingsLock";
 import { startQuoteSync } from "./quotes/startQuoteSync";
 import type { Runtime } from "./runtime";
 import { startWidgetEffects } from "./widgets/startWidgetEffects";
@@ -10,6 +14,10 @@ const EFFECTS: ((runtime: Runtime) => Subscription)[] = [
   startQuoteSync,
   startAlertsEffects,
   startWidgetEffects,
+  startBillingEffects,
+  startNewsEffects,
+  startIslandEffects,
+  startHoldingsLock,
 ];
 
 /** Connects the stores to the services. The stores must be hydrated. */

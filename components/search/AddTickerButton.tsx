@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { CircleButton } from "@/components/ui/CircleButton";
-import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
 import type { Ticker } from "@/core/prices/ticker";
 import { useIsWatched } from "@/hooks/useIsWatched";
 
@@ -11,13 +10,13 @@ interface AddTickerButtonProps {
 
 export function AddTickerButton({ ticker, onPress }: AddTickerButtonProps): ReactElement {
   const isWatched = useIsWatched(ticker.id);
-  const symbol = getDisplaySymbol(ticker.id);
+  // A coin and a stock can share a symbol, so the label uses the name.
   return (
     <CircleButton
       size={34}
       icon={isWatched ? "check" : "plus"}
       tone={isWatched ? "muted" : "primary"}
-      label={isWatched ? `${symbol} is in watchlist` : `Add ${symbol} to watchlist`}
+      label={isWatched ? `${ticker.name} is in watchlist` : `Add ${ticker.name} to watchlist`}
       onPress={() => onPress(ticker)}
     />
   );

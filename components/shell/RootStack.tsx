@@ -1,6 +1,7 @@
 import { Stack } from "expo-router/stack";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
+import { useLimitPaywall } from "@/hooks/useLimitPaywall";
 import { useNotificationRouting } from "@/hooks/useNotificationRouting";
 import { useStores } from "@/hooks/useRuntime";
 import { WriteErrorBanner } from "./WriteErrorBanner";
@@ -12,12 +13,14 @@ const FADE_OPTIONS = { animation: "fade" } as const;
 export function RootStack(): ReactElement {
   const isOnboarded = useStore(useStores().onboarding, (state) => state.isComplete);
   useNotificationRouting();
+  useLimitPaywall();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" options={FADE_OPTIONS} />
           <Stack.Screen name="search" options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="paywall" options={SLIDE_UP_OPTIONS} />
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="(onboarding)/welcome" options={FADE_OPTIONS} />

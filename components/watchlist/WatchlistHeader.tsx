@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { IslandCard } from "@/components/island/IslandCard";
 import { AppText } from "@/components/ui/AppText";
 import { OptionMenu } from "@/components/ui/OptionMenu";
 import type { Option } from "@/components/ui/SegmentedControl";
@@ -21,6 +22,7 @@ export function WatchlistHeader(): ReactElement {
   const sort = useStore(preferences, (state) => state.watchlistSort);
   return (
     <View style={styles.header}>
+      <IslandCard />
       <OutageBanner />
       <View style={styles.columnLabels}>
         <AppText variant="secondary" tone="muted">

@@ -4,8 +4,6 @@ import { DAY_SERIES_INTERVALS } from "./priceSource";
 import type { SourceQuote } from "./quote";
 import { getSourceId } from "./ticker";
 
-export { MISSING_DAY_FIGURES } from "./dayFigures";
-
 const MAX_SPARKLINE_POINTS = 48;
 
 /** Most prices change only `lastBar`, so whatever derives from the other fields can be cached. */

@@ -1,10 +1,10 @@
 import { MAX_CUSTOM_FEEDS } from "@/core/news/feed";
 import { TEST_START_MS } from "@/dev/testing/buildQuote";
 import { createTestRuntime, type TestRuntime } from "@/dev/testing/createTestRuntime";
-import { type FeedStub, stubFeedRequests } from "./stubFeedRequests";
 import { addCustomFeed } from "../addCustomFeed";
 import { refreshFeeds } from "../refreshFeeds";
 import { removeCustomFeed } from "../removeCustomFeed";
+import { type FeedStub, stubFeedRequests } from "./stubFeedRequests";
 
 const FEED_URL = "https://blog.test/rss";
 

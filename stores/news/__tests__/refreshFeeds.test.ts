@@ -4,9 +4,9 @@ import { MIN_REFRESH_INTERVAL_MS } from "@/core/news/feed";
 import { DAY_MS } from "@/core/time/clock";
 import { TEST_START_MS } from "@/dev/testing/buildQuote";
 import { createTestRuntime, type TestRuntime } from "@/dev/testing/createTestRuntime";
-import { type FeedStub, stubFeedRequests } from "./stubFeedRequests";
 import { refreshFeeds } from "../refreshFeeds";
 import { startNewsEffects } from "../startNewsEffects";
+import { type FeedStub, stubFeedRequests } from "./stubFeedRequests";
 
 const WIRE = { id: "wire", title: "Wire", url: "https://wire.test/rss" };
 
