@@ -1,19 +1,9 @@
 import { MINUTE_MS } from "@/core/time/clock";
-import { BTC, buildRegistration, ETH } from "./support/fixtures";
+import { AAPL, BTC, BTC_RULE, buildRegistration, ETH } from "./support/fixtures";
 import { setUpEnvironment } from "./support/setUpEnvironment";
 import { register } from "./support/startTestEnvironment";
-import { waitUntil } from "./support/waitUntil";
-
-const BTC_RULE = { symbol: BTC, thresholdPct: 1, windowMin: 5 };
 
 const environment = setUpEnvironment();
-
-/** Holds the price at `fromPrice` for longer than any window, and then moves it to `toPrice`. */
-function stepPrice(tickerId, fromPrice, toPrice) {
-  environment.market.setPrice(tickerId, fromPrice);
-  environment.clock.advance(250 * MINUTE_MS);
-  environment.market.setPrice(tickerId, toPrice);
-}
 
 async function registerRule(relay, rule) {
   const registration = buildRegistration({ alerts: [rule] });
@@ -21,20 +11,8 @@ async function registerRule(relay, rule) {
   return registration;
 }
 
-async function waitForEmptyOutboxes() {
-  const statement = "SELECT FROM registrations WHERE outbox <> '[]'";
-  await waitUntil(async () => (await environment.query(statement)).length === 0);
-}
-
-/** A notification to a new device proves that `relay` has evaluated every rule on BTC. */
-async function waitForEvaluation(relay) {
-  const { pushToken } = await registerRule(relay, { ...BTC_RULE, windowMin: 60 });
-  await environment.waitForPush(pushToken, 1);
-  await waitForEmptyOutboxes();
-}
-
 it("names ETH, −3.50%, 15 min and $1,930.00 for a fall from 2000 to 1930", async () => {
-  stepPrice(ETH, 2000, 1930);
+  environment.stepPrice(ETH, 2000, 1930);
   const rule = { symbol: ETH, thresholdPct: 3, windowMin: 15 };
   const { pushToken } = await registerRule(await environment.startRelay(), rule);
 
@@ -53,7 +31,7 @@ it("names ETH, −3.50%, 15 min and $1,930.00 for a fall from 2000 to 1930", asy
 });
 
 it("notifies once for a 1.2% jump when the app registers again 2 min later", async () => {
-  stepPrice(BTC, 80_000, 80_960);
+  environment.stepPrice(BTC, 80_000, 80_960);
   const relay = await environment.startRelay();
   const registration = await registerRule(relay, BTC_RULE);
   await environment.waitForPush(registration.pushToken, 1);
@@ -61,14 +39,14 @@ it("notifies once for a 1.2% jump when the app registers again 2 min later", asy
   environment.clock.advance(2 * MINUTE_MS);
   await register(relay, { ...registration, revision: 2, alerts: [] });
   const response = await register(relay, { ...registration, revision: 3 });
-  await waitForEvaluation(relay);
+  await environment.waitForAlertEvaluation(relay);
 
   expect(environment.getPushes(registration.pushToken)).toHaveLength(1);
   expect(Object.keys(response.lastFiredAtByRule)).toEqual(["crypto:BTC|1|5"]);
 });
 
 it("fires a 240-minute rule from backfilled candles right after a start", async () => {
-  stepPrice(BTC, 80_000, 84_000);
+  environment.stepPrice(BTC, 80_000, 84_000);
   environment.clock.advance(235 * MINUTE_MS);
   const rule = { symbol: BTC, thresholdPct: 5, windowMin: 240 };
   const { pushToken } = await registerRule(await environment.startRelay(), rule);
@@ -78,15 +56,31 @@ it("fires a 240-minute rule from backfilled candles right after a start", async 
 });
 
 it("retries a failed send with the same collapse id", async () => {
-  stepPrice(BTC, 80_000, 82_000);
+  environment.stepPrice(BTC, 80_000, 82_000);
   environment.apns.setRefusal(() =>
     environment.exchanges.length === 0 ? { status: 500, reason: "InternalServerError" } : undefined,
   );
   const { pushToken } = await registerRule(await environment.startRelay(), BTC_RULE);
   await environment.waitForPush(pushToken, 1);
-  await waitForEmptyOutboxes();
+  await environment.waitForEmptyOutboxes();
 
   const [first, second, ...others] = environment.getExchanges(pushToken);
   expect([first.status, second.status, others]).toEqual([500, 200, []]);
   expect(second.push.collapseId).toBe(first.push.collapseId);
+});
+
+it("does not fire on a stale price", async () => {
+  environment.stepPrice(AAPL, 300, 330);
+  environment.market.setMarketOpen(AAPL, true);
+  environment.market.movePrice(BTC, 5);
+  const relay = await environment.startRelay();
+  const witness = await registerRule(relay, { ...BTC_RULE, symbol: AAPL });
+  await environment.waitForPush(witness.pushToken, 1);
+
+  environment.yahoo.setFault("offline");
+  environment.clock.advance(MINUTE_MS);
+  const { pushToken } = await registerRule(relay, { ...BTC_RULE, symbol: AAPL });
+  await environment.waitForAlertEvaluation(relay);
+
+  expect(environment.getPushes(pushToken)).toEqual([]);
 });

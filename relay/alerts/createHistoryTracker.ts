@@ -1,3 +1,4 @@
+import PQueue from "p-queue";
 import { createPriceHistory, type PriceHistory } from "@/core/alerts/priceHistory";
 import type { Quote } from "@/core/prices/quote";
 import { getSourceId, type SourceId } from "@/core/prices/ticker";
@@ -17,10 +18,12 @@ export interface TickerSnapshot {
 export interface HistoryTracker {
   /** Records the current prices of `tickerIds`, and returns the tickers that have a fresh one. */
   sampleTickers(tickerIds: Set<string>, nowMs: number): Map<string, TickerSnapshot>;
+  stop(): void;
 }
 
 interface TrackedTicker {
   history: PriceHistory;
+  /** Infinity while a backfill is queued or running. */
   nextBackfillAt: number;
 }
 
@@ -30,14 +33,12 @@ export function createHistoryTracker(
   priceFeed: PriceFeed,
 ): HistoryTracker {
   const tickerById = new Map<string, TrackedTicker>();
-  const backfillCountBySource: Record<SourceId, number> = { crypto: 0, market: 0 };
+  const backfillQueues: Record<SourceId, PQueue> = {
+    crypto: new PQueue({ concurrency: MAX_BACKFILLS_PER_SOURCE }),
+    market: new PQueue({ concurrency: MAX_BACKFILLS_PER_SOURCE }),
+  };
 
-  async function backfillIfNeeded(ticker: TrackedTicker, quote: Quote): Promise<void> {
-    const sourceId = getSourceId(quote.tickerId);
-    if (!ticker.history.hasNewGap() || clock.getNowMs() < ticker.nextBackfillAt) return;
-    if (backfillCountBySource[sourceId] >= MAX_BACKFILLS_PER_SOURCE) return;
-    backfillCountBySource[sourceId] += 1;
-    ticker.nextBackfillAt = Number.POSITIVE_INFINITY;
+  async function backfillHistory(ticker: TrackedTicker, quote: Quote): Promise<void> {
     try {
       ticker.history.backfill(await priceFeed.getMinuteCandles(quote.tickerId), quote.delayMin);
       ticker.nextBackfillAt = 0;
@@ -46,7 +47,11 @@ export function createHistoryTracker(
       ticker.nextBackfillAt = clock.getNowMs() + BACKFILL_RETRY_MS;
       counters.increment("alerts.failedBackfills");
     }
-    backfillCountBySource[sourceId] -= 1;
+  }
+
+  function queueBackfill(ticker: TrackedTicker, quote: Quote): void {
+    ticker.nextBackfillAt = Number.POSITIVE_INFINITY;
+    void backfillQueues[getSourceId(quote.tickerId)].add(() => backfillHistory(ticker, quote));
   }
 
   return {
@@ -64,10 +69,16 @@ export function createHistoryTracker(
         };
         tickerById.set(tickerId, ticker);
         ticker.history.recordPrice(quote.price, nowMs);
-        void backfillIfNeeded(ticker, quote);
+        if (ticker.history.hasNewGap() && nowMs >= ticker.nextBackfillAt) {
+          queueBackfill(ticker, quote);
+        }
         snapshotByTickerId.set(tickerId, { quote, history: ticker.history });
       }
       return snapshotByTickerId;
+    },
+
+    stop() {
+      for (const queue of Object.values(backfillQueues)) queue.clear();
     },
   };
 }

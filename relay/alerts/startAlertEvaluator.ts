@@ -117,5 +117,6 @@ export function startAlertEvaluator(context: RelayContext, priceFeed: PriceFeed)
     return false;
   }
 
-  return startLoop({ name: "alerts", intervalMs: INTERVAL_MS, logger, runIteration });
+  const loop = startLoop({ name: "alerts", intervalMs: INTERVAL_MS, logger, runIteration });
+  return { stop: () => loop.stop().then(historyTracker.stop) };
 }

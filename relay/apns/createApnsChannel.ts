@@ -7,7 +7,7 @@ import type { ApnsConfig, ApnsEndpoint } from "@/relay/config";
 import type { RelayContext } from "@/relay/runtime/relayContext";
 
 // With more, streams starve each other in the HTTP/2 flow-control window.
-const MAX_STREAMS_PER_CONNECTION = 50;
+export const MAX_STREAMS_PER_CONNECTION = 50;
 const MAX_CONSECUTIVE_FAILURES = 5;
 const MAX_BACKOFF_MS = 8 * SECOND_MS;
 const MISCONFIGURED_PAUSE_MS = MINUTE_MS;

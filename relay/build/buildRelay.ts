@@ -5,11 +5,14 @@ import { build } from "esbuild";
 const RELAY_DIRECTORY = path.join(__dirname, "..");
 
 /** Writes a directory that runs with Node alone. Returns the paths of the bundled files. */
-export async function buildRelay(outputDirectory: string): Promise<string[]> {
+export async function buildRelay(
+  outputDirectory: string,
+  entryPoint = path.join(RELAY_DIRECTORY, "main.ts"),
+): Promise<string[]> {
   await rm(outputDirectory, { recursive: true, force: true });
   const { metafile } = await build({
     absWorkingDir: path.join(RELAY_DIRECTORY, ".."),
-    entryPoints: [path.join(RELAY_DIRECTORY, "main.ts")],
+    entryPoints: { main: entryPoint },
     outdir: outputDirectory,
     bundle: true,
     platform: "node",

@@ -4,6 +4,8 @@ export const BTC = "crypto:BTC";
 export const ETH = "crypto:ETH";
 export const AAPL = "mkt:AAPL";
 
+export const BTC_RULE = { symbol: BTC, thresholdPct: 1, windowMin: 5 };
+
 /** Noon in New York. */
 export const START_MS = Date.parse("2027-01-12T17:00:00Z");
 

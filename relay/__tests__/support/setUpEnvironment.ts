@@ -8,7 +8,7 @@ import { startTestEnvironment } from "./startTestEnvironment";
  * Gives the test file a database, and each test an empty table and new fakes. The returned object
  * holds the environment of the current test.
  */
-export function setUpEnvironment(options = {}) {
+export function setUpEnvironment() {
   const environment = {};
   let database = null;
 
@@ -18,7 +18,7 @@ export function setUpEnvironment(options = {}) {
   });
   beforeEach(async () => {
     await deleteAllRegistrations(database.url);
-    Object.assign(environment, await startTestEnvironment(database.url, options));
+    Object.assign(environment, await startTestEnvironment(database.url));
   });
   afterEach(() => environment.close());
   afterAll(() => database.drop());

@@ -1,22 +1,22 @@
 import { Client } from "pg";
 import { pino } from "pino";
-import { systemClock } from "@/core/time/clock";
+import { BehaviorSubject } from "rxjs";
+import { MINUTE_MS } from "@/core/time/clock";
 import { startFakeApnsServer } from "@/dev/server/apns/startFakeApnsServer";
 import { createMarketSimulation } from "@/dev/server/market/createMarketSimulation";
 import { startFakeCoinbaseServer } from "@/dev/server/providers/startFakeCoinbaseServer";
 import { startFakeYahooServer } from "@/dev/server/providers/startFakeYahooServer";
 import { createRelay } from "@/relay/createRelay";
-import { START_MS } from "./fixtures";
+import { BTC_RULE, buildRegistration, START_MS } from "./fixtures";
 import { waitUntil } from "./waitUntil";
 
 /** Runs at the speed of real time, and can jump forward. */
 function createTestClock(startMs) {
-  let offsetMs = startMs - Date.now();
+  const offsetMs$ = new BehaviorSubject(startMs - Date.now());
   return {
-    getNowMs: () => Date.now() + offsetMs,
-    advance(durationMs) {
-      offsetMs += durationMs;
-    },
+    offsetMs$,
+    getNowMs: () => Date.now() + offsetMs$.value,
+    advance: (durationMs) => offsetMs$.next(offsetMs$.value + durationMs),
   };
 }
 
@@ -41,8 +41,8 @@ export async function getHealth(relay) {
 }
 
 /** Starts fake providers and a fake APNs server on loopback, for relays on `databaseUrl`. */
-export async function startTestEnvironment(databaseUrl, { isRealTime = false } = {}) {
-  const clock = isRealTime ? systemClock : createTestClock(START_MS);
+export async function startTestEnvironment(databaseUrl) {
+  const clock = createTestClock(START_MS);
   const market = createMarketSimulation({ clock, isCalm: true });
   const [apns, coinbase, yahoo] = await Promise.all([
     startFakeApnsServer({ clock }),
@@ -107,6 +107,26 @@ export async function startTestEnvironment(databaseUrl, { isRealTime = false } =
     return waitForPush(token, pushCount + 1);
   }
 
+  /** Holds a price at `fromPrice` for longer than any alert window, then moves it to `toPrice`. */
+  function stepPrice(tickerId, fromPrice, toPrice) {
+    market.setPrice(tickerId, fromPrice);
+    clock.advance(250 * MINUTE_MS);
+    market.setPrice(tickerId, toPrice);
+  }
+
+  async function waitForEmptyOutboxes() {
+    const statement = "SELECT FROM registrations WHERE outbox <> '[]'";
+    await waitUntil(async () => (await query(statement)).length === 0);
+  }
+
+  /** A notification to a new device proves that `relay` has evaluated the rules on a moved BTC. */
+  async function waitForAlertEvaluation(relay) {
+    const device = buildRegistration({ alerts: [{ ...BTC_RULE, windowMin: 60 }] });
+    await register(relay, device);
+    await waitForPush(device.pushToken, 1);
+    await waitForEmptyOutboxes();
+  }
+
   async function close() {
     await Promise.all([...relays].map(stopRelay));
     await Promise.all([apns.close(), coinbase.close(), yahoo.close()]);
@@ -128,6 +148,9 @@ export async function startTestEnvironment(databaseUrl, { isRealTime = false } =
     getPushes,
     waitForPush,
     advanceToNextPush,
+    stepPrice,
+    waitForEmptyOutboxes,
+    waitForAlertEvaluation,
     close,
   };
 }
