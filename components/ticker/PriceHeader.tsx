@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { MarketBadge } from "@/components/ui/MarketBadge";
+import { PriceText } from "@/components/ui/PriceText";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { LABEL_BY_KIND } from "@/constants/copy";
+import { TONE_BY_DIRECTION } from "@/constants/tones";
+import { formatChangePercent, formatChangeValue, getDirection } from "@/core/format/formatChange";
+import { MISSING_VALUE } from "@/core/format/formatNumber";
+import { formatQuotePrice, getQuoteFormat } from "@/core/format/formatPrice";
+import type { Ticker } from "@/core/prices/ticker";
+import { type DisplayQuote, useQuote } from "@/hooks/useQuote";
+import { useLocale } from "@/hooks/useRuntime";
+import { useUpdatedLabel } from "@/hooks/useUpdatedLabel";
+
+interface PriceHeaderProps {
+  tickerId: string;
+  ticker: Ticker | undefined;
+  /** Whether a missing price is still expected to arrive. */
+  isLoading: boolean;
+}
+
+export function PriceHeader({ tickerId, ticker, isLoading }: PriceHeaderProps): ReactElement {
+  const quote = useQuote(tickerId);
+  return (
+    <View style={styles.header}>
+      <View style={styles.nameRow}>
+        {ticker && (
+          <>
+            <AppText tone="muted" numberOfLines={2} style={styles.name}>
+              {ticker.name}
+            </AppText>
+            <Badge label={LABEL_BY_KIND[ticker.kind]} />
+          </>
+        )}
+        {!ticker && isLoading && <Skeleton width={120} height={14} />}
+        <MarketBadge quote={quote} />
+        {quote?.staleSince && <UpdatedBadge updatedAt={quote.staleSince} />}
+      </View>
+      {quote ? <PriceLines quote={quote} /> : <MissingPrice isLoading={isLoading} />}
+    </View>
+  );
+}
+
+function UpdatedBadge({ updatedAt }: { updatedAt: number }): ReactElement {
+  return <Badge tone="warning" label={useUpdatedLabel(updatedAt)} />;
+}
+
+function PriceLines({ quote }: { quote: DisplayQuote }): ReactElement {
+  const locale = useLocale();
+  const { price, dayOpen, changePct, stale } = quote;
+  const changeValue = formatChangeValue(price, dayOpen, getQuoteFormat(quote, locale));
+  const changeTone = stale ? "muted" : TONE_BY_DIRECTION[getDirection(changePct)];
+  return (
+    <>
+      <PriceText price={price} variant="hero" tone={stale ? "muted" : "default"}>
+        {formatQuotePrice(quote, locale)}
+      </PriceText>
+      <AppText tone="muted" isNumeric>
+        <AppText weight="semibold" tone={changeTone} isNumeric>
+          {changePct === null
+            ? MISSING_VALUE
+            : `${changeValue} (${formatChangePercent(changePct, locale)})`}
+        </AppText>{" "}
+        since midnight
+      </AppText>
+    </>
+  );
+}
+
+function MissingPrice({ isLoading }: { isLoading: boolean }): ReactElement {
+  if (isLoading) {
+    return (
+      <View accessible aria-label="Loading price" style={styles.skeleton}>
+        <Skeleton width={210} height={36} radius={10} />
+        <Skeleton width={240} height={14} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <AppText variant="hero" tone="muted">
+        {MISSING_VALUE}
+      </AppText>
+      <AppText tone="muted">Price unavailable</AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: "flex-start" },
+  nameRow: {
+    minHeight: 22,
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+    rowGap: 2,
+  },
+  name: { flexShrink: 1, fontSize: 15 },
+  skeleton: { height: 70, justifyContent: "space-evenly" },
+});
