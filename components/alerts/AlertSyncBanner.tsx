@@ -17,7 +17,7 @@ export function AlertSyncBanner(): ReactElement | null {
     return (
       <Banner
         icon="cloud-alert-outline"
-        text="Can't reach the alert service. Your changes are saved, but not active yet."
+        text="Can't update alerts right now. Changes are saved and will apply later."
       />
     );
   }

@@ -86,7 +86,7 @@ scene("alert list", async ({ page, preview, capture }) => {
 
   await preview.setFault("relay", "offline");
   await preview.showScreen("Skerry");
-  await expect(preview.getText(/^Can't reach/)).toBeVisible();
+  await expect(preview.getText(/^Can't update/)).toBeVisible();
   await capture("alerts-relay-unreachable");
 
   await preview.setAirplaneMode(true);
