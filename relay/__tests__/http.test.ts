@@ -193,7 +193,7 @@ it("reports the health of the database, APNs and the providers", async () => {
     status: "ok",
     database: "ok",
     apns: { sandbox: "ok", production: "ok" },
-    providers: { crypto: "ok", market: "ok" },
+    providers: { crypto: "unknown", market: "unknown" },
   });
 });
 

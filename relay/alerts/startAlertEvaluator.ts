@@ -5,7 +5,8 @@ import { formatAlertText } from "@/core/alerts/formatAlertText";
 import { getLocaleForSeparator } from "@/core/format/decimalSeparator";
 import { SECOND_MS } from "@/core/time/clock";
 import { createHistoryTracker, type TickerSnapshot } from "@/relay/alerts/createHistoryTracker";
-import { createRuleCache, getDeviceRules, type RuleRow } from "@/relay/alerts/createRuleCache";
+import { createRuleIndex, getDeviceRules, type RuleRow } from "@/relay/alerts/createRuleIndex";
+import { createRuleLoader } from "@/relay/alerts/createRuleLoader";
 import { modifyRegistrations } from "@/relay/database/modifyRegistrations";
 import { type RegistrationRow, registrations } from "@/relay/database/schema";
 import {
@@ -57,28 +58,13 @@ function fireRules(row: RuleRow, locale: string, { tickerById, nowMs }: MarketSn
  */
 export function startAlertEvaluator(context: RelayContext, priceFeed: PriceFeed): Loop {
   const { clock, database, logger, counters } = context;
-  const { rulesByDeviceId, storeRow, refresh } = createRuleCache(database);
+  const ruleIndex = createRuleIndex();
+  const loadRules = createRuleLoader(database, ruleIndex);
   const historyTracker = createHistoryTracker(context, priceFeed);
 
   function sampleMarket(): MarketSnapshot {
-    const tickerIds = new Set<string>();
-    for (const rules of rulesByDeviceId.values()) {
-      for (const { tickerId } of rules) tickerIds.add(tickerId);
-    }
     const nowMs = clock.getNowMs();
-    return { tickerById: historyTracker.sampleTickers(tickerIds, nowMs), nowMs };
-  }
-
-  function findTriggeredDeviceIds({ tickerById, nowMs }: MarketSnapshot): string[] {
-    const deviceIds: string[] = [];
-    for (const [deviceId, rules] of rulesByDeviceId) {
-      const isTriggered = rules.some((rule) => {
-        const ticker = tickerById.get(rule.tickerId);
-        return ticker && evaluateAlertRule(rule, ticker.quote.price, ticker.history, nowMs);
-      });
-      if (isTriggered) deviceIds.push(deviceId);
-    }
-    return deviceIds;
+    return { tickerById: historyTracker.sampleTickers(ruleIndex.getTickerIds(), nowMs), nowMs };
   }
 
   async function fireBatch(deviceIds: string[], market: MarketSnapshot): Promise<void> {
@@ -98,19 +84,19 @@ export function startAlertEvaluator(context: RelayContext, priceFeed: PriceFeed)
         return { lastFiringByRule, ...enqueueNotifications(row.outbox, contents, market.nowMs) };
       },
     });
-    for (const deviceId of deviceIds) rulesByDeviceId.delete(deviceId);
-    for (const row of updatedRows) storeRow(row);
+    for (const deviceId of deviceIds) ruleIndex.deleteDevice(deviceId);
+    for (const row of updatedRows) ruleIndex.storeRow(row);
     counters.increment("alerts.fired", firedCount);
   }
 
   async function runIteration(): Promise<boolean> {
-    await refresh(clock.getNowMs()).catch((error) => {
+    await loadRules(clock.getNowMs()).catch((error) => {
       // Histories stay complete while the database is unreachable.
       sampleMarket();
       throw error;
     });
     const market = sampleMarket();
-    const deviceIds = findTriggeredDeviceIds(market);
+    const deviceIds = ruleIndex.findTriggeredDeviceIds(market.tickerById, market.nowMs);
     for (let start = 0; start < deviceIds.length; start += BATCH_SIZE) {
       await fireBatch(deviceIds.slice(start, start + BATCH_SIZE), market);
     }

@@ -1,4 +1,5 @@
 import { mergeMap, Subject } from "rxjs";
+import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { classifyFailure, type Failure } from "@/relay/apns/classifyFailure";
 import { type ApnsConnections, openApnsConnections } from "@/relay/apns/openApnsConnections";
@@ -9,7 +10,7 @@ import type { RelayContext } from "@/relay/runtime/relayContext";
 // With more, streams starve each other in the HTTP/2 flow-control window.
 export const MAX_STREAMS_PER_CONNECTION = 50;
 const MAX_CONSECUTIVE_FAILURES = 5;
-const MAX_BACKOFF_MS = 8 * SECOND_MS;
+const RECONNECT_BACKOFF = { initialMs: SECOND_MS, maxMs: 8 * SECOND_MS };
 const MISCONFIGURED_PAUSE_MS = MINUTE_MS;
 
 export type ApnsStatus = "ok" | "unavailable" | "misconfigured";
@@ -40,13 +41,13 @@ export function createApnsChannel(
   const loggedReasons = new Set<string>();
 
   function reconnect(newStatus: ApnsStatus, reason: string): void {
-    const backoffMs = Math.min(SECOND_MS * 2 ** reconnectCount, MAX_BACKOFF_MS);
+    reconnectCount += 1;
+    const backoffMs = getBackoffMs(reconnectCount, RECONNECT_BACKOFF);
     const pauseMs = newStatus === "misconfigured" ? MISCONFIGURED_PAUSE_MS : backoffMs;
     logger.error({ status: newStatus, reason, pauseMs }, "APNs sending paused");
     status = newStatus;
     pausedUntil = clock.getNowMs() + pauseMs;
     failureCount = 0;
-    reconnectCount += 1;
     void connections.close();
     connections = openApnsConnections(config, endpoint);
   }

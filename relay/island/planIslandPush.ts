@@ -1,3 +1,4 @@
+import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { type ActivityProps, buildActivityProps } from "@/core/island/buildActivityProps";
 import { advanceRotation, getRotationIndex, getRotationIntervalMs } from "@/core/island/rotation";
 import { type Quote, STALE_AFTER_MS } from "@/core/prices/quote";
@@ -16,8 +17,7 @@ const TAKEOVER_MS = 8 * SECOND_MS;
 const LOADING_RETRY_MS = 400;
 const MAX_DRIFT_MS = SECOND_MS;
 const MAX_HIGH_PRIORITY_PER_HOUR = 10;
-const MIN_PROBE_DELAY_MS = 10 * SECOND_MS;
-const MAX_PROBE_DELAY_MS = 30 * SECOND_MS;
+const PROBE_BACKOFF = { initialMs: 10 * SECOND_MS, maxMs: 30 * SECOND_MS };
 const MAX_END_ATTEMPTS = 120;
 
 export interface IslandQuotes {
@@ -64,8 +64,7 @@ function getNextTimestampSec(session: IslandSession, nowMs: number): number {
 function scheduleNextProbe({ probe }: IslandSession, nowMs: number): IslandSession["probe"] {
   if (!probe) return undefined;
   const attemptCount = probe.attemptCount + 1;
-  const delayMs = Math.min(attemptCount * MIN_PROBE_DELAY_MS, MAX_PROBE_DELAY_MS);
-  return { nextAttemptAt: nowMs + delayMs, attemptCount };
+  return { nextAttemptAt: nowMs + getBackoffMs(attemptCount, PROBE_BACKOFF), attemptCount };
 }
 
 /** Keeps a steady rhythm, but restarts it after a delay so that missed pushes are not replayed. */

@@ -1,9 +1,10 @@
+import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import type { PushOutcome } from "@/relay/apns/push";
 import type { RegistrationRow } from "@/relay/database/schema";
 import { buildOutboxColumns, type OUTBOX_COLUMNS } from "@/relay/notifications/outbox";
 
-const MAX_RETRY_DELAY_MS = MINUTE_MS;
+const RETRY_BACKOFF = { initialMs: 2 * SECOND_MS, maxMs: MINUTE_MS };
 
 export interface NotificationResult {
   token: string;
@@ -37,7 +38,7 @@ export function applyNotificationOutcomes(
     const result = results.find(({ collapseId }) => collapseId === notification.collapseId);
     if (!result) return [notification];
     if (!isRetryable(row, result)) return [];
-    const delayMs = Math.min(SECOND_MS * 2 ** notification.attemptCount, MAX_RETRY_DELAY_MS);
+    const delayMs = getBackoffMs(notification.attemptCount, RETRY_BACKOFF);
     return [{ ...notification, nextAttemptAt: nowMs + delayMs }];
   });
   return { pushToken: row.pushToken, ...buildOutboxColumns(outbox) };

@@ -1,9 +1,9 @@
 import { auditTime, interval, Subject, Subscription } from "rxjs";
 import WebSocket from "ws";
+import { MAX_WINDOW_MIN } from "@/core/alerts/alertRule";
 import type { Candle } from "@/core/prices/candle";
 import { createPriceSources } from "@/core/prices/createPriceSources";
 import { createQuoteTracker } from "@/core/prices/createQuoteTracker";
-import { STALE_AFTER_MS } from "@/core/prices/quote";
 import { getSourceId, type SourceId } from "@/core/prices/ticker";
 import { type Clock, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import type { RelayConfig } from "@/relay/config";
@@ -14,8 +14,11 @@ const SWEEP_INTERVAL_MS = 2 * MINUTE_MS;
 const LOADING_TIMEOUT_MS = 4 * SECOND_MS;
 const MIN_CLOCK_JUMP_MS = 5 * SECOND_MS;
 const CATCH_UP_TIMEOUT_MS = 2 * SECOND_MS;
+/** The longest alert window, and an hour in which a rarely traded coin can have a candle. */
+const BACKFILL_SPAN_MS = (MAX_WINDOW_MIN + 60) * MINUTE_MS;
 
-export type SourceStatus = "ok" | "unavailable";
+/** "unknown" while the source has supplied none of the tickers in use. */
+export type SourceStatus = "ok" | "unavailable" | "unknown";
 
 /** Quotes for the whole process. Reading a ticker subscribes to it until it is no longer read. */
 export interface PriceFeed extends IslandQuotes {
@@ -81,15 +84,15 @@ export function createPriceFeed(providers: RelayConfig["providers"], clock: Cloc
     },
 
     getMinuteCandles: (tickerId) =>
-      sources[getSourceId(tickerId)].getCandles(tickerId, "1m", "background"),
+      sources[getSourceId(tickerId)].getCandles(tickerId, "1m", "background", BACKFILL_SPAN_MS),
 
+    // A ticker without a quote proves nothing, because its symbol may be invalid.
     getSourceStatus(sourceId) {
-      const cutoffMs = clock.getNowMs() - STALE_AFTER_MS;
-      const isInUse = [...demandByTickerId].some(
-        ([tickerId, { firstReadAt }]) =>
-          getSourceId(tickerId) === sourceId && firstReadAt < cutoffMs,
-      );
-      return isInUse && (tracker.getLastSuccessAt(sourceId) ?? 0) < cutoffMs ? "unavailable" : "ok";
+      const quotes = [...demandByTickerId.keys()]
+        .filter((tickerId) => getSourceId(tickerId) === sourceId)
+        .flatMap((tickerId) => tracker.getQuote(tickerId, 0) ?? []);
+      if (quotes.length === 0) return "unknown";
+      return quotes.every(({ stale }) => stale) ? "unavailable" : "ok";
     },
 
     stop() {
