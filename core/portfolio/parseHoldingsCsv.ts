@@ -29,6 +29,7 @@ export interface ParsedHoldings {
 }
 
 const COST_COLUMN_QUESTION_ID = "costColumn";
+const TOTAL_ROW_PATTERN = /^(sub|grand |account )?totals?:?$/i;
 
 function selectCostColumn(
   { headers }: Table,
@@ -133,8 +134,9 @@ export function parseHoldingsCsv(
   const intactRows: RowCells[] = [];
   for (const row of table.rows) {
     const message = getStructureError(row, table, hasFittingRow);
+    const cells = selectCells(row);
     if (message) errors.push({ line: row.line, message });
-    else intactRows.push(selectCells(row));
+    else if (!TOTAL_ROW_PATTERN.test(cells.symbol)) intactRows.push(cells);
   }
 
   const headerUnit = getHeaderUnit(table.headers[costIndex] ?? "");

@@ -2,13 +2,15 @@ import Big from "big.js";
 import { normalizeDecimal } from "../../format/parseDecimal";
 import type { Readings } from "./createConventionReader";
 
-// A sign, a unit, the number with any exponent, and a unit. Spreadsheets mark text with an apostrophe.
+// Groups: sign, unit, number with any exponent, unit. Spreadsheets mark text with an apostrophe.
 const CELL_PATTERN = /^'?([+\-−]?)([^\d.,+\-−]*)([+\-−]?[.,]?\d(?:.*\d)?[.,]?)([^\d]*)$/;
 const MAX_CELL_LENGTH = 80;
 
 /** Separates the number from the text around it: "$1,200.50" has the unit "$". */
 export function splitNumberCell(cell: string): { number: string; unit: string } {
-  const match = cell.length <= MAX_CELL_LENGTH ? CELL_PATTERN.exec(cell) : null;
+  // East Asian keyboards type full-width forms of the ASCII characters.
+  const text = cell.replace(/[！-～]/g, (character) => character.normalize("NFKC"));
+  const match = text.length <= MAX_CELL_LENGTH ? CELL_PATTERN.exec(text) : null;
   if (!match) return { number: "", unit: "" };
   const [, sign = "", prefix = "", digits = "", suffix = ""] = match;
   return { number: sign + digits, unit: (prefix + suffix).trim() };

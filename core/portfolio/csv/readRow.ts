@@ -35,7 +35,7 @@ const KIND_PATTERNS: [TickerKind, RegExp][] = [
 ];
 
 const SYMBOL_PATTERN = /^[A-Z0-9^][A-Z0-9.=&^_/-]{0,29}$/;
-const NON_PURCHASE_PATTERN = /sell|sold|sale|short|withdraw|^s$|^dividend$|^fee$|^split$/i;
+const NON_PURCHASE_PATTERN = /\b(sell|sold|sale|withdraw|split)|^(s|short|dividend|fee)$/i;
 const EMPTY_DATE_PATTERN = /^([-–—]*|n\/?a|null|none|various|unknown)$/i;
 
 function readQuantity(cell: string, symbol: string, context: RowContext): string | Rejection {

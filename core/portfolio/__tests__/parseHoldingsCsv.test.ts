@@ -1,0 +1,194 @@
+import fc from "fast-check";
+import { parseHoldingsCsv } from "../parseHoldingsCsv";
+
+const HEADER = "symbol,quantity,cost,date,note";
+
+function readLots(text, locale = "en-US", answers = {}) {
+  const { rows, errors } = parseHoldingsCsv(text, locale, answers);
+  expect(errors).toEqual([]);
+  return rows.map((row) => [row.symbol, row.quantity, row.costPerUnit, row.purchaseDate]);
+}
+
+function readErrors(text, locale = "en-US") {
+  return parseHoldingsCsv(text, locale).errors.map(({ line, message }) => `${line}: ${message}`);
+}
+
+describe("file layout", () => {
+  test.each([
+    ["commas", "symbol,quantity,cost,date\nAAPL,1200,189.4,2024-08-15"],
+    ["semicolons and decimal commas", "symbol;quantity;cost;date\nAAPL;1.200;189,40;15.08.2024"],
+    ["tabs", "symbol\tquantity\tcost\tdate\nAAPL\t1200\t189.4\t2024-08-15"],
+    ["pipes", "symbol|quantity|cost|date\nAAPL|1200|189.4|2024-08-15"],
+    ["other header names", "Ticker,Shares,Price,Trade Date\nAAPL,1200,189.4,2024-08-15"],
+    ["another column order", "date,cost,name,symbol,qty\n2024-08-15,189.4,Apple,AAPL,1200"],
+    ["other letter case", "SYMBOL,QUANTITY,COST,DATE\naapl,1200,189.4,2024-08-15"],
+    ["spaces", ' symbol , quantity , cost , date \n AAPL , "1,200" , 189.4 , 2024-08-15 '],
+    ["a byte order mark", "\uFEFFsymbol,quantity,cost,date\r\nAAPL,1200,189.4,2024-08-15\r\n"],
+    ["carriage returns", "symbol,quantity,cost,date\rAAPL,1200,189.4,2024-08-15"],
+    ["empty rows", "\nsymbol,quantity,cost,date\n,,,\n\nAAPL,1200,189.4,2024-08-15\n\n"],
+    ["a title", "My stocks, 2024\n\nsymbol;quantity;cost;date\nAAPL;1200;189.4;2024-08-15"],
+    ["trailing delimiters", "symbol,quantity,cost,date\nAAPL,1200,189.4,2024-08-15,"],
+    ["a total row", "symbol,quantity,cost,date\nAAPL,1200,189.4,2024-08-15\nTotal,1200,189.4,"],
+  ])("reads a file with %s", (_name, text) => {
+    expect(readLots(text)).toEqual([["AAPL", "1200", "189.4", "2024-08-15"]]);
+  });
+
+  test("prefers a purchase price column to a price column", () => {
+    expect(readLots("Symbol,Price,Purchase Price,Quantity\nAAPL,300,150,2")[0][2]).toBe("150");
+  });
+
+  test("asks which of a cost and a price column is the cost per unit", () => {
+    const text = "Symbol,Shares,Cost,Price\nAAPL,2,300,150";
+    expect(parseHoldingsCsv(text, "en-US").rows).toEqual([]);
+    expect(readLots(text, "en-US", { costColumn: "3" })[0][2]).toBe("150");
+  });
+
+  test("does not take a total cost column for the cost per unit", () => {
+    expect(readErrors("Symbol,Shares,Cost (total)\nAAPL,2,300")[0]).toMatch(/^0: .*no cost column/);
+  });
+});
+
+describe("numbers", () => {
+  test.each([
+    ["$1,234.50", "1234.5"],
+    ["1.234,50 €", "1234.5"],
+    ["1\u00a0234,50", "1234.5"],
+    ["1'234.50 CHF", "1234.5"],
+    ["1,23,456.5", "123456.5"],
+    ["1.462E-05", "0.00001462"],
+    ["１２", "12"],
+    [".5", "0.5"],
+    ["76p", "0.76"],
+    ["0", "0"],
+  ])("reads the cost %s as %s", (cell, expected) => {
+    expect(readLots(`symbol;quantity;cost\nAAPL;1;${cell}`)[0][2]).toBe(expected);
+  });
+
+  test.each([
+    ["GBp", "0.76"],
+    ["GBX", "0.76"],
+    ["GBP", "76"],
+  ])("reads 76 with the currency %s as %s pounds", (currency, expected) => {
+    expect(readLots(`symbol,quantity,cost,currency\nVOD.L,1,76,${currency}`)[0][2]).toBe(expected);
+  });
+
+  test("reports a number that no other cell settles", () => {
+    expect(readErrors("symbol;quantity;cost\nETH;1.234;2000")).toEqual([
+      "2: “1.234” is ambiguous: it could mean 1.234 or 1234",
+    ]);
+  });
+
+  test("applies the answer to an ambiguous number", () => {
+    const text = "symbol;quantity;cost\nETH;1.234;2000";
+    expect(readLots(text, "de-DE", { decimalSeparator: "," })[0][1]).toBe("1234");
+  });
+
+  test("does not infer a separator from cells that contradict each other", () => {
+    const text = "symbol;quantity;cost\nETH;1.5;2,5\nBTC;1.234;10";
+    expect(readErrors(text)).toEqual([expect.stringMatching(/^3: .*ambiguous/)]);
+  });
+
+  test("reads a decimal point in a comma-separated file for a decimal-point locale", () => {
+    expect(readLots("symbol,quantity,cost\nETH,1.234,2000")[0][1]).toBe("1.234");
+  });
+});
+
+describe("dates", () => {
+  test.each([
+    "2024/8/15",
+    "20240815",
+    "8/15/2024",
+    "15/08/24",
+    "15.8.2024",
+    "15-Aug-24",
+    "15th August 2024",
+    "Thursday, August 15, 2024",
+    "2024-08-15T23:30:00-08:00",
+    "8/15/2024 4:00 PM",
+    "2024年8月15日",
+    "45519",
+  ])("reads %s", (cell) => {
+    expect(readLots(`symbol;quantity;cost;date\nAAPL;1;1;${cell}`)[0][3]).toBe("2024-08-15");
+  });
+
+  test("reads month names in the user's language", () => {
+    expect(readLots(`${HEADER}\nAAPL,1,1,3. März 2024`, "de-DE")[0][3]).toBe("2024-03-03");
+  });
+
+  test("takes the order of an ambiguous date from another row", () => {
+    expect(readLots(`${HEADER}\nAAPL,1,1,01/02/2024\nAAPL,1,1,15/02/2024`)[0][3]).toBe(
+      "2024-02-01",
+    );
+  });
+
+  test("reports a date that no other row settles", () => {
+    expect(readErrors(`${HEADER}\nAAPL,1,1,01/02/2024`)).toEqual([
+      "2: “01/02/2024” is ambiguous: it could mean Feb 1, 2024 or Jan 2, 2024",
+    ]);
+  });
+
+  test("applies the answer to an ambiguous date", () => {
+    const text = `${HEADER}\nAAPL,1,1,01/02/2024`;
+    expect(readLots(text, "en-US", { dateOrder: "mdy" })[0][3]).toBe("2024-01-02");
+  });
+});
+
+describe("rejected rows", () => {
+  test.each([
+    [",1,1", "Symbol is missing"],
+    ["Apple Inc,1,1", "“Apple Inc” is not a ticker symbol"],
+    ["AAPL,0,1", "Quantity must be more than 0"],
+    ["AAPL,-5,1", "Quantity can't be negative"],
+    ["AAPL,1.5k,1", "Quantity “1.5k” is not a number"],
+    ["AAPL,1e99,1", "Quantity has too many digits"],
+    ["AAPL,1,", "Cost is missing"],
+    ["AAPL,1,-$3", "Cost can't be negative"],
+    ["AAPL,1,(3)", "Cost “(3)” is not a number"],
+    ["AAPL,1,1,2024-02-30", "Date “2024-02-30” is not a date"],
+    ["AAPL,1,1,,caf\uFFFD", "Save the file as CSV UTF-8"],
+    ["AAPL,1,500,150.25,,", "more cells than the header"],
+    ['AAPL,1,1,,"open\nMSFT,1,1', "hides the lines up to 4"],
+  ])("rejects %j and keeps the other row", (line, cause) => {
+    const { rows, errors } = parseHoldingsCsv(`${HEADER}\nNVDA,1,1\n${line}`, "en-US");
+    expect(errors).toEqual([{ line: 3, message: expect.stringContaining(cause) }]);
+    expect(rows.map((row) => row.symbol)).toEqual(["NVDA"]);
+  });
+
+  test("rejects a sale", () => {
+    const text = "symbol,side,quantity,price\nAAPL,Sell,1,1";
+    expect(readErrors(text)).toEqual(["2: “Sell” is not a purchase"]);
+  });
+
+  test("counts titles, empty lines and multi-line notes in line numbers", () => {
+    const text = `Title\n\n${HEADER}\nAAPL,1,1,,"a\nb"\n\nMSFT,x,1`;
+    expect(readErrors(text)).toEqual([expect.stringMatching(/^7: /)]);
+  });
+});
+
+describe("limits", () => {
+  test("reads 20,000 rows", () => {
+    expect(readLots(HEADER + "\nAAPL,1,1".repeat(20_000))).toHaveLength(20_000);
+  });
+
+  test("refuses 20,001 rows", () => {
+    expect(readErrors(HEADER + "\nAAPL,1,1".repeat(20_001))).toEqual([
+      expect.stringMatching(/^0: .*20,000 rows/),
+    ]);
+  });
+
+  test("refuses more than 5 MB", () => {
+    expect(readErrors("x".repeat(5 * 1024 * 1024 + 1))[0]).toMatch(/^0: .*5 MB/);
+  });
+});
+
+test("returns one row or one error for any cells", () => {
+  const cell = fc.string({ unit: fc.constantFrom(..."019.,-/e$p' A") });
+  fc.assert(
+    fc.property(fc.tuple(cell, cell, cell), (cells) => {
+      const text = `symbol;quantity;cost;date\nAAPL;${cells.join(";")}`;
+      const { rows, errors } = parseHoldingsCsv(text, "en-US");
+      expect(rows.length + errors.length).toBe(1);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
