@@ -4,12 +4,20 @@ import { useShallow } from "zustand/shallow";
 import { getIslandPhase, type IslandPhase } from "@/core/island/getIslandPhase";
 import { SECOND_MS } from "@/core/time/clock";
 import { getRemainingFreeSeconds } from "@/stores/island/freeTime";
-import { startIsland } from "@/stores/island/startIsland";
+import { type StartOutcome, startIsland } from "@/stores/island/startIsland";
+import type { ToastMessage } from "@/stores/shell/toastStore";
 import { getIslandTickerIds } from "@/stores/watchlist/watchlistStore";
 import { LIMIT_PAYWALL_PATH } from "./useLimitPaywall";
 import { useNowMs } from "./useNowMs";
 import { useIsOnline } from "./useQuote";
 import { useRuntime, useStores } from "./useRuntime";
+
+const TOAST_BY_OUTCOME: Partial<Record<StartOutcome, ToastMessage>> = {
+  // iOS hides an app's own Live Activity while that app is open.
+  started: { text: "Go Home or lock your phone to see it", tone: "success" },
+  noTickers: { text: "Put a ticker on the island first" },
+  failed: { text: "iOS couldn't start the island. Try again.", tone: "error" },
+};
 
 export function useIslandTickerIds(): string[] {
   return useStore(
@@ -31,6 +39,7 @@ export function useIslandSummary(): IslandSummary {
   const session = useStore(stores.islandSession);
   const status = useStore(stores.islandStatus);
   const isOnline = useIsOnline();
+  // The free time is derived from these two stores and the clock.
   useStore(stores.entitlement);
   useStore(stores.freeUsage);
   useNowMs(SECOND_MS);
@@ -43,13 +52,10 @@ export function useIslandSummary(): IslandSummary {
 export function useStartIsland(): () => void {
   const runtime = useRuntime();
   const router = useRouter();
-  const { toast } = runtime.stores;
   return () => {
     const outcome = startIsland(runtime);
+    const message = TOAST_BY_OUTCOME[outcome];
+    if (message) runtime.stores.toast.showToast(message);
     if (outcome === "limitReached") router.navigate(LIMIT_PAYWALL_PATH);
-    if (outcome === "noTickers") toast.showToast({ text: "Put a ticker on the island first" });
-    if (outcome === "failed") {
-      toast.showToast({ text: "iOS couldn't start the island. Try again.", tone: "error" });
-    }
   };
 }

@@ -17,6 +17,7 @@ export function useIslandPreviewProps(): ActivityProps {
   const tickerIds = islandTickerIds.length > 0 ? islandTickerIds : SUGGESTED_TICKER_IDS;
   const { rotateSec } = useStore(runtime.stores.islandSettings);
   const [rotationIndex, setRotationIndex] = useState(0);
+  // buildLocalProps reads this store.
   useStore(runtime.stores.quotes);
   useQuoteSubscription(tickerIds);
 

@@ -12,30 +12,28 @@ import { useIslandSummary, useIslandTickerIds } from "@/hooks/useIsland";
 import { FreeTimeBar } from "./FreeTimeBar";
 import { IslandButton } from "./IslandButton";
 
-interface PhaseText {
+interface PhaseDisplay {
   title: string;
   tone: Tone;
   /** What happened, and what comes next. */
   note?: string;
+  /** The button's label does not fit beside the text. */
+  hasWideButton?: boolean;
 }
 
-const TEXT_BY_PHASE: Record<IslandPhase, PhaseText> = {
+const DISPLAY_BY_PHASE: Record<IslandPhase, PhaseDisplay> = {
   off: { title: "Island is off", tone: "muted" },
   starting: { title: "Starting island…", tone: "primary" },
   live: { title: "Island is live", tone: "gain" },
-  stale: {
-    title: "Waiting for prices",
-    tone: "warning",
-    note: "Prices that stopped updating stay dimmed until they return.",
-  },
+  stale: { title: "Waiting for prices", tone: "warning" },
   offline: { title: "Island is offline", tone: "warning" },
   unreachable: {
     title: "Reconnecting…",
     tone: "warning",
     note: "Can't reach Skerry's server. The island may not update after you leave the app.",
   },
-  checking: { title: "Island ended", tone: "muted" },
-  ended: { title: "Island ended", tone: "muted" },
+  checking: { title: "Island ended", tone: "muted", hasWideButton: true },
+  ended: { title: "Island ended", tone: "muted", hasWideButton: true },
   limitReached: {
     title: "Free time is up",
     tone: "muted",
@@ -45,6 +43,7 @@ const TEXT_BY_PHASE: Record<IslandPhase, PhaseText> = {
     title: "Live Activities are off",
     tone: "warning",
     note: "The island needs them. Turn on Live Activities for Skerry in Settings.",
+    hasWideButton: true,
   },
 };
 
@@ -59,14 +58,14 @@ export function IslandCard(): ReactElement {
   const isLargeText = useIsLargeText();
   const tickerCount = useIslandTickerIds().length;
   const { phase, freeSecondsLeft } = useIslandSummary();
-  const { title, tone, note } = TEXT_BY_PHASE[phase];
-  const isStacked =
-    isLargeText || phase === "ended" || phase === "checking" || phase === "disabled";
+  const { title, tone, note, hasWideButton } = DISPLAY_BY_PHASE[phase];
+  const isButtonBelow = isLargeText || hasWideButton;
+  const planText = getPlanText(phase, freeSecondsLeft);
 
   return (
     <Card testID="island-card" style={styles.card}>
-      <View style={[styles.header, !isStacked && styles.row]}>
-        <View accessible style={[styles.texts, !isStacked && styles.rowTexts]}>
+      <View style={styles.header}>
+        <View accessible style={styles.texts}>
           <View style={styles.titleRow}>
             <View style={[styles.dot, { backgroundColor: getToneColors(theme, tone).color }]} />
             <AppText variant="title" style={styles.title}>
@@ -74,31 +73,28 @@ export function IslandCard(): ReactElement {
             </AppText>
           </View>
           <AppText variant="secondary" tone="muted" isNumeric>
-            {phase === "disabled"
-              ? note
-              : `${tickerCount} of ${MAX_ISLAND_TICKERS} tickers · ${getPlanText(phase, freeSecondsLeft)}`}
+            {`${tickerCount} of ${MAX_ISLAND_TICKERS} tickers · ${planText}`}
           </AppText>
         </View>
-        <IslandButton phase={phase} />
+        {!isButtonBelow && <IslandButton phase={phase} />}
       </View>
-      {freeSecondsLeft !== null && phase !== "disabled" && (
+      {freeSecondsLeft !== null && (
         <FreeTimeBar secondsLeft={phase === "checking" ? 0 : freeSecondsLeft} />
       )}
-      {note && phase !== "disabled" && (
+      {note && (
         <AppText variant="secondary" tone={tone}>
           {note}
         </AppText>
       )}
+      {isButtonBelow && <IslandButton phase={phase} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 14, gap: 10 },
-  header: { gap: 10 },
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  texts: { gap: 2 },
-  rowTexts: { flex: 1 },
+  header: { flexDirection: "row", alignItems: "center", gap: 6 },
+  texts: { flex: 1, gap: 2 },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 7 },
   title: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   },
   camera: {
     position: "absolute",
-    right: 96,
+    right: 104,
     width: 14,
     height: 14,
     borderRadius: 7,

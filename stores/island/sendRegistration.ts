@@ -1,11 +1,16 @@
 import { getDecimalSeparator } from "@/core/format/decimalSeparator";
+import { REQUEST_TIMEOUT_MS } from "@/core/http/fetchWithTimeout";
 import {
   buildRegistrationContent,
   hasRelayWork,
   type RegistrationContent,
 } from "@/core/island/buildRegistration";
 import { getRunningActivity } from "@/core/island/islandSession";
-import type { IslandSettings, RegistrationResponse } from "@/core/island/registration";
+import type {
+  IslandSettings,
+  Registration,
+  RegistrationResponse,
+} from "@/core/island/registration";
 import { RelayStatusError } from "@/services/relayClient";
 import type { Runtime } from "../runtime";
 import { getIslandTickerIds } from "../watchlist/watchlistStore";
@@ -13,6 +18,9 @@ import { getLocalTime, getRemainingFreeSeconds } from "./freeTime";
 
 /** Both sides round their counts, so adopting a smaller difference would only jolt the countdown. */
 const COUNT_TOLERANCE_SEC = 2;
+
+/** A request takes longer than this only if the app was suspended while it was in flight. */
+const MAX_OUTCOME_AGE_MS = 2 * REQUEST_TIMEOUT_MS;
 
 export function getRegistrationContent(runtime: Runtime): RegistrationContent {
   const { services, stores } = runtime;
@@ -82,42 +90,53 @@ function applyFailure(runtime: Runtime): void {
   }
 }
 
-/** Sends `content` and applies the answer. Rejects if the request should be repeated. */
+async function putRegistration(
+  runtime: Runtime,
+  fields: RegistrationContent & Pick<Registration, "deviceId" | "revision">,
+): Promise<RegistrationResponse> {
+  const { services, persistence } = runtime;
+  // A relaunch must not forget the deviceId or reuse a revision.
+  await persistence.flushWrites();
+  return services.relay.putRegistration({
+    ...fields,
+    apnsEnvironment: await services.liveActivity.getApnsEnvironment(),
+    freeSecondsLeft: getRemainingFreeSeconds(runtime) ?? undefined,
+  });
+}
+
+/** Sends `content` and applies the outcome. Rejects if the request should be repeated. */
 export async function sendRegistration(
   runtime: Runtime,
   content: RegistrationContent,
 ): Promise<void> {
-  const { services, stores, persistence } = runtime;
+  const { services, stores } = runtime;
   const settings = stores.islandSettings.getState();
   const identifiers = stores.registration.beginRevision(services.device.createUuid);
-  const isSameDevice = (): boolean =>
-    stores.registration.getState().deviceId === identifiers.deviceId;
-  // A relaunch must not forget the deviceId or reuse a revision.
-  await persistence.flushWrites();
+  const sentAt = services.clock.getNowMs();
+  const [outcome] = await Promise.allSettled([
+    putRegistration(runtime, { ...content, ...identifiers }),
+  ]);
 
-  try {
-    const response = await services.relay.putRegistration({
-      ...content,
-      ...identifiers,
-      apnsEnvironment: await services.liveActivity.getApnsEnvironment(),
-      freeSecondsLeft: getRemainingFreeSeconds(runtime) ?? undefined,
-    });
-    if (!isSameDevice()) return;
+  const wasDataReset = stores.registration.getState().deviceId !== identifiers.deviceId;
+  if (wasDataReset) return;
+  const elapsedMs = services.clock.getNowMs() - sentAt;
+  if (elapsedMs > MAX_OUTCOME_AGE_MS) {
+    throw new Error(`the outcome is out of date after elapsedMs ${elapsedMs}`);
+  }
+
+  if (outcome.status === "fulfilled") {
     stores.registration.setState({
       hasRelayWork: hasRelayWork(content),
       lastGoodSettings: settings,
     });
-    applyResponse(runtime, content, response);
+    applyResponse(runtime, content, outcome.value);
     stores.islandStatus.setState({ relayStatus: "accepted" });
-  } catch (error) {
-    if (!isSameDevice()) return;
-    if (error instanceof RelayStatusError && error.isRefusal) {
-      applyRefusal(runtime, content, settings);
-      stores.islandStatus.setState({ relayStatus: "refused" });
-      return;
-    }
+  } else if (outcome.reason instanceof RelayStatusError && outcome.reason.isRefusal) {
+    applyRefusal(runtime, content, settings);
+    stores.islandStatus.setState({ relayStatus: "refused" });
+  } else {
     applyFailure(runtime);
     stores.islandStatus.setState({ relayStatus: "unreachable" });
-    throw error;
+    throw outcome.reason;
   }
 }

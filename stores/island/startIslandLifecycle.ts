@@ -25,14 +25,16 @@ function checkRunningActivity(runtime: Runtime, activity: SessionActivity): void
   const isActive = services.liveActivity
     .listActivities()
     .some(({ id, isActive }) => isActive && id === activity.id);
-  // While the relay is unreachable it can only update the activity whose token it already has.
-  const canRenew = stores.islandStatus.getState().relayStatus === "accepted";
+  // A new activity gets no updates until its token reaches the relay.
+  const canRenew =
+    stores.islandStatus.getState().relayStatus === "accepted" && stores.quotes.getState().isOnline;
 
-  if (!isActive) stores.islandSession.dispatchEvent({ type: "activityEnded" });
-  else if (stores.freeUsage.hasRunReachedLimit(time)) {
+  if (!isActive) {
+    stores.islandSession.dispatchEvent({ type: "activityEnded" });
+  } else if (stores.freeUsage.hasRunReachedLimit(time)) {
     stores.islandSession.dispatchEvent({ type: "limitReached" });
   } else if (time.nowMs - activity.startedAt >= RENEWAL_AGE_MS && canRenew) {
-    if (stores.quotes.getState().isOnline) requestActivity(runtime, "renewed");
+    requestActivity(runtime, "renewed");
   }
 }
 

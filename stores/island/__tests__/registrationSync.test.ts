@@ -114,6 +114,22 @@ describe("when to register", () => {
 });
 
 describe("failures", () => {
+  test("asks again instead of trusting an answer from before a suspension", async () => {
+    const app = await launchApp();
+    await app.start();
+    const answerRequest = holdNextRequest(app);
+    await setRotation(app, 3);
+    await app.showScreen("lock");
+    await app.liveActivity.dismissActivities();
+    await app.advance(HOUR_MS);
+    app.relay.putRegistration.mockResolvedValue(
+      buildResponse({ islandState: "paused_limit", freeSecondsLeft: 0 }),
+    );
+    await app.showScreen("app");
+    await answerRequest();
+    expect(app.getSession()).toMatchObject({ state: "paused_limit", isPaywallDue: true });
+  });
+
   test("doubles the delay between retries", async () => {
     const app = await launchWithRule();
     const startMs = app.phone.clock.getNowMs();
