@@ -1,5 +1,6 @@
 import { firstValueFrom, race, timer } from "rxjs";
 import { SECOND_MS } from "@/core/time/clock";
+import { refreshFeeds } from "@/stores/news/refreshFeeds";
 import { refreshQuotes } from "@/stores/quotes/refreshQuotes";
 import type { Runtime } from "@/stores/runtime";
 import { writeWidgetSnapshot } from "./writeWidgetSnapshot";
@@ -14,7 +15,7 @@ export async function refreshInBackground(runtime: Runtime): Promise<void> {
   if (unreadableEntries.length > 0) return;
 
   const tickerIds = runtime.stores.watchlist.getState().items.map((item) => item.ticker.id);
-  const requests = Promise.allSettled([refreshQuotes(runtime, tickerIds)]);
+  const requests = Promise.allSettled([refreshQuotes(runtime, tickerIds), refreshFeeds(runtime)]);
   await firstValueFrom(race(requests, timer(REFRESH_TIMEOUT_MS)));
   writeWidgetSnapshot(runtime);
   await runtime.persistence.flushWrites();

@@ -22,9 +22,11 @@ function observeChanges({ stores }: Runtime): Observable<unknown> {
   const edits$ = merge(
     observeStore(stores.watchlist, ({ items }) => items.map((item) => item.ticker)),
     observeStore(stores.preferences, (state) => state.colorTheme),
+    observeStore(stores.feeds, (state) => state.feeds),
   );
   const fetchedData$ = merge(
     observeStore(stores.quotes, (state) => state.quotesById).pipe(skip(1)),
+    observeStore(stores.news, (state) => state.items).pipe(skip(1)),
   );
   // A reset or a restore changes several stores in one task, and the debounce waits for them all.
   return merge(edits$.pipe(debounceTime(0)), fetchedData$.pipe(auditTime(WRITE_INTERVAL_MS)));

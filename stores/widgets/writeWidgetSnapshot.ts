@@ -1,4 +1,5 @@
 import { getWidgetPalette } from "@/constants/widgetPalette";
+import { buildStories } from "@/core/news/buildStories";
 import { buildWidgetSnapshot } from "@/core/widgets/buildWidgetSnapshot";
 import type { Runtime } from "@/stores/runtime";
 
@@ -9,7 +10,11 @@ export function writeWidgetSnapshot({ services, stores }: Runtime): void {
   const snapshot = buildWidgetSnapshot({
     tickers: stores.watchlist.getState().items.map((item) => item.ticker),
     getQuote: (tickerId) => quotesById[tickerId],
-    headlines: [],
+    headlines: buildStories(
+      stores.news.getState().items,
+      stores.feeds.getState().feeds,
+      services.builtInFeeds,
+    ),
     palette: getWidgetPalette(stores.preferences.getState().colorTheme),
     locale: services.device.locale,
     tzOffsetMin: services.device.getTzOffsetMin(nowMs),

@@ -1,0 +1,40 @@
+import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
+import { expect } from "../support/fixtures";
+import { getLockScreenActivity, startIsland } from "../support/island";
+import { scene } from "./scene";
+
+const TICKER_IDS = [
+  "crypto:BTC",
+  "crypto:ETH",
+  "mkt:AAPL",
+  "crypto:SHIB",
+  "mkt:^GSPC",
+  "mkt:VOD.L",
+];
+
+scene("live activity", async ({ preview, capture }) => {
+  const banner = getLockScreenActivity(preview);
+  await preview.openApp({ tickerIds: TICKER_IDS });
+  await expect(preview.getWatchlistRow("mkt:VOD.L")).toContainText("%");
+  await preview.pressControl("Grant Pro");
+  await startIsland(preview);
+
+  await preview.showScreen("Home Screen");
+  await expect(preview.island).toContainText("%");
+  await capture("activity-compact");
+  await preview.island.click({ delay: SECOND_MS });
+  await expect(preview.island).toContainText("VOD.L");
+  await capture("activity-expanded");
+
+  await preview.showScreen("Lock Screen");
+  await capture("activity-lock-screen");
+  await preview.setFault("coinbase", "offline");
+  await preview.advanceClock(MINUTE_MS);
+  await expect(banner).toContainText(/(ETH|SHIB)[^%]*\d\d:\d\d/);
+  await capture("activity-source-failed");
+
+  await preview.setAirplaneMode(true);
+  await preview.advanceClock(3 * MINUTE_MS);
+  await expect(banner).toContainText("Not live");
+  await capture("activity-stale");
+});
