@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from "react";
-import { type AccessibilityActionEvent, StyleSheet } from "react-native";
+import { memo, type ReactElement, useState } from "react";
+import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Divider } from "react-native-paper";
 import { useReorderableDrag } from "react-native-reorderable-list";
@@ -34,6 +34,7 @@ export const EditableRow = memo(function EditableRow({
   const { colors } = useAppTheme();
   const { watchlist, toast } = useStores();
   const startDrag = useReorderableDrag();
+  const [isSwiped, setIsSwiped] = useState(false);
   const tickerId = item.ticker.id;
 
   function handleLongPress(): void {
@@ -51,6 +52,7 @@ export const EditableRow = memo(function EditableRow({
   function renderRemoveButton(swipeable: SwipeableMethods): ReactElement {
     return (
       <Touchable
+        aria-hidden={!isSwiped}
         aria-label={`Remove ${getDisplaySymbol(tickerId)}`}
         onPress={() => {
           swipeable.close();
@@ -70,14 +72,20 @@ export const EditableRow = memo(function EditableRow({
     <>
       <Swipeable
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
         renderRightActions={(_progress, _translation, swipeable) => renderRemoveButton(swipeable)}
       >
-        <WatchlistRow
-          item={item}
-          onLongPress={handleLongPress}
-          accessibilityActions={isReorderable ? [...MOVE_ACTIONS, REMOVE_ACTION] : [REMOVE_ACTION]}
-          onAccessibilityAction={handleAction}
-        />
+        <View style={isSwiped && styles.inert}>
+          <WatchlistRow
+            item={item}
+            onLongPress={handleLongPress}
+            accessibilityActions={
+              isReorderable ? [...MOVE_ACTIONS, REMOVE_ACTION] : [REMOVE_ACTION]
+            }
+            onAccessibilityAction={handleAction}
+          />
+        </View>
       </Swipeable>
       <Divider bold style={styles.divider} />
     </>
@@ -86,5 +94,6 @@ export const EditableRow = memo(function EditableRow({
 
 const styles = StyleSheet.create({
   remove: { minWidth: 92, alignItems: "center", justifyContent: "center", paddingHorizontal: 12 },
+  inert: { pointerEvents: "none" },
   divider: { marginLeft: SCREEN_MARGIN },
 });
