@@ -4,6 +4,13 @@ import type { WidgetPropsByName, WidgetTicker } from "../core/widgets/widgetProp
 
 const RISING_POINTS = [4, 0, 18, 26, 20, 38, 33, 52, 46, 44, 63, 58, 76, 70, 100, 92];
 
+// Only the first ticker's statistics are ever shown.
+const SAMPLE_STATISTICS = [
+  { label: "Open", value: "$228.90" },
+  { label: "High", value: "$231.70" },
+  { label: "Low", value: "$228.78" },
+];
+
 const palette = getWidgetPalette("blue");
 const url = buildDeepLink("/");
 
@@ -26,7 +33,7 @@ function createSampleTicker(
     compactSymbol: symbol,
     compactPrice: price,
     compactChange: change,
-    statistics: ["Open", "High", "Low"].map((label) => ({ label, value: "—" })),
+    statistics: SAMPLE_STATISTICS,
     points,
     baseline: points[0] ?? 0,
     note: "",

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useAppTheme } from "@/hooks/useAppTheme";
 
 const STEPS_BY_SURFACE = {
   "Home Screen": [
@@ -23,7 +23,6 @@ const STEPS_BY_SURFACE = {
     "Tap the plus button and choose Skerry.",
   ],
 };
-const STEP_ICONS = ["numeric-1", "numeric-2", "numeric-3"] as const;
 
 type Surface = keyof typeof STEPS_BY_SURFACE;
 
@@ -33,6 +32,7 @@ const SURFACE_OPTIONS = (Object.keys(STEPS_BY_SURFACE) as Surface[]).map((surfac
 }));
 
 export function WidgetInstructions(): ReactElement {
+  const { colors } = useAppTheme();
   const [surface, setSurface] = useState<Surface>("Home Screen");
   return (
     <Section title="Add a widget">
@@ -43,10 +43,14 @@ export function WidgetInstructions(): ReactElement {
         onChange={setSurface}
       />
       <Card style={styles.steps}>
-        {STEP_ICONS.map((icon, index) => (
-          <View key={icon} style={styles.step}>
-            <IconTile name={icon} />
-            <AppText style={styles.text}>{STEPS_BY_SURFACE[surface][index]}</AppText>
+        {STEPS_BY_SURFACE[surface].map((step, index) => (
+          <View key={step} accessible style={styles.step}>
+            <View style={[styles.number, { backgroundColor: colors.primaryContainer }]}>
+              <AppText variant="title" tone="primary" allowFontScaling={false}>
+                {index + 1}
+              </AppText>
+            </View>
+            <AppText style={styles.text}>{step}</AppText>
           </View>
         ))}
       </Card>
@@ -57,5 +61,12 @@ export function WidgetInstructions(): ReactElement {
 const styles = StyleSheet.create({
   steps: { gap: 12 },
   step: { minHeight: 44, flexDirection: "row", alignItems: "center", gap: 12 },
+  number: {
+    width: 32,
+    height: 32,
+    borderRadius: 16,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   text: { flex: 1 },
 });

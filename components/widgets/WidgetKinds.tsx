@@ -17,7 +17,7 @@ export function WidgetKinds(): ReactElement {
   return (
     <Section
       title="Four to choose from"
-      footnote="Widgets update when you use Skerry, and now and then when iOS allows it. Each shows the time of its price and dims as that price gets old. For live prices, start the island."
+      footnote="Widgets update when you use Skerry, and at times that iOS chooses. Prices show their time and dim as they get old. For live prices, start the island."
     >
       <ListGroup>
         {WIDGET_DEFINITIONS.map(({ name, displayName, description }) => (

@@ -3,8 +3,9 @@ import type { DecimalSeparator } from "../format/decimalSeparator";
 import { formatClockTime } from "../format/formatTime";
 import { isQuoteStale } from "../prices/isQuoteStale";
 import { type Quote, STALE_AFTER_MS } from "../prices/quote";
+import { scaleSparkline } from "../widgets/scaleSparkline";
 import type { ActivityProps, ActivityTicker, FeaturedTicker, TickerStatus } from "./activityProps";
-import { formatActivityQuote } from "./formatActivityQuote";
+import { getChangeTexts, getPriceTexts } from "./formatActivityQuote";
 import type { PillMode } from "./registration";
 import { getPayloadBytes, truncateForPayload } from "./truncateForPayload";
 
@@ -39,10 +40,22 @@ function getTickerStatus(quote: Quote | undefined, nowMs: number): TickerStatus 
 
 function buildTicker(tickerId: string, input: ActivityInput): ActivityTicker {
   const quote = input.getQuote(tickerId);
-  const { column } = formatActivityQuote(tickerId, quote, input.decimalSeparator);
-  const status = getTickerStatus(quote, input.nowMs);
-  if (!quote || status !== "stale") return { ...column, status };
-  return { ...column, status, time: formatClockTime(quote.updatedAt, input.tzOffsetMin) };
+  const texts = getPriceTexts(tickerId, quote, input.decimalSeparator);
+  const { compactChange, direction } = getChangeTexts(
+    quote?.changePct ?? null,
+    input.decimalSeparator,
+  );
+  const ticker: ActivityTicker = {
+    symbol: texts.compactSymbol,
+    price: texts.columnPrice,
+    change: compactChange,
+    direction,
+    status: getTickerStatus(quote, input.nowMs),
+  };
+  if (quote && ticker.status === "stale") {
+    ticker.time = formatClockTime(quote.updatedAt, input.tzOffsetMin);
+  }
+  return ticker;
 }
 
 function buildFeaturedTicker(
@@ -52,8 +65,21 @@ function buildFeaturedTicker(
 ): FeaturedTicker {
   const quote = input.getQuote(tickerId);
   const updatedAt = quote?.updatedAt ?? input.nowMs;
+  const texts = getPriceTexts(tickerId, quote, input.decimalSeparator);
+  const changeTexts = getChangeTexts(quote?.changePct ?? null, input.decimalSeparator);
+  const { points, baseline } = scaleSparkline(quote?.sparkline ?? [], quote?.dayOpen ?? null);
+  // Each field is listed, because spreading is several times slower on the relay's hot path.
   return {
-    ...formatActivityQuote(tickerId, quote, input.decimalSeparator).featured,
+    symbol: texts.symbol,
+    name: texts.name,
+    price: texts.price,
+    change: changeTexts.change,
+    direction: changeTexts.direction,
+    compactSymbol: texts.compactSymbol,
+    compactPrice: texts.compactPrice,
+    compactChange: changeTexts.compactChange,
+    points,
+    baseline,
     index,
     status: getTickerStatus(quote, input.nowMs),
     time: quote ? formatClockTime(updatedAt, input.tzOffsetMin) : "",

@@ -1,85 +1,92 @@
 import { type DecimalSeparator, getLocaleForSeparator } from "../format/decimalSeparator";
-import { formatChangePercent, getDirection } from "../format/formatChange";
+import { type Direction, formatChangePercent, getDirection } from "../format/formatChange";
 import { MISSING_VALUE } from "../format/formatNumber";
 import { formatQuotePrice } from "../format/formatPrice";
 import { getDisplaySymbol } from "../prices/getDisplaySymbol";
 import type { Quote } from "../prices/quote";
-import { scaleSparkline } from "../widgets/scaleSparkline";
-import type { ActivityTicker, FeaturedTicker } from "./activityProps";
 import { formatCompactChange, formatCompactPrice, formatCompactSymbol } from "./formatCompact";
 import { truncateForPayload } from "./truncateForPayload";
 
 const MAX_NAME_BYTES = 64;
 const MAX_COLUMN_PRICE_LENGTH = 9;
+const MAX_CACHE_SIZE = 20_000;
 
-/** The parts of a ticker's props that depend neither on the time nor on the time zone. */
-export interface FormattedQuote {
-  column: Omit<ActivityTicker, "status" | "time">;
-  featured: Omit<FeaturedTicker, "index" | "status" | "time" | "updatedAt" | "staleAt">;
+export interface PriceTexts {
+  symbol: string;
+  compactSymbol: string;
+  name: string;
+  price: string;
+  columnPrice: string;
+  compactPrice: string;
 }
 
-// Quotes are immutable, and the relay shows the same quote object to many devices.
-const cacheBySeparator: Record<DecimalSeparator, WeakMap<Quote, FormattedQuote>> = {
-  ".": new WeakMap(),
-  ",": new WeakMap(),
+export interface ChangeTexts {
+  change: string;
+  compactChange: string;
+  direction: Direction;
+}
+
+// The relay formats six quotes for every push. A price is the same in all time zones, and changes
+// repeat across tickers, so each is cached by its own key.
+type Caches<Key, Value> = Record<DecimalSeparator, Map<Key, Value>>;
+const priceCaches: Caches<string, { quote: Quote; texts: PriceTexts }> = {
+  ".": new Map(),
+  ",": new Map(),
 };
+const changeCaches: Caches<number | null, ChangeTexts> = { ".": new Map(), ",": new Map() };
 
-function formatQuote(quote: Quote, locale: string): FormattedQuote {
-  const symbol = getDisplaySymbol(quote.tickerId);
-  const compactSymbol = formatCompactSymbol(symbol);
-  const compactChange = formatCompactChange(quote.changePct, locale);
-  const direction = getDirection(quote.changePct);
-  const priceFormat = { locale, precision: quote.precision };
-  return {
-    column: {
-      symbol: compactSymbol,
-      price: formatCompactPrice(quote.price, priceFormat, MAX_COLUMN_PRICE_LENGTH),
-      change: compactChange,
-      direction,
-    },
-    featured: {
-      symbol,
-      name: truncateForPayload(quote.name, MAX_NAME_BYTES),
-      price: formatQuotePrice(quote, locale),
-      change: formatChangePercent(quote.changePct, locale),
-      direction,
-      compactSymbol,
-      compactPrice: formatCompactPrice(quote.price, priceFormat),
-      compactChange,
-      ...scaleSparkline(quote.sparkline, quote.dayOpen),
-    },
-  };
+function storeInCache<Key, Value>(cache: Map<Key, Value>, key: Key, value: Value): Value {
+  if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+  cache.set(key, value);
+  return value;
 }
 
-function formatMissingQuote(tickerId: string): FormattedQuote {
+function formatPriceTexts(tickerId: string, quote: Quote | undefined, locale: string): PriceTexts {
   const symbol = getDisplaySymbol(tickerId);
-  const compactSymbol = formatCompactSymbol(symbol);
-  const figures = { price: MISSING_VALUE, change: MISSING_VALUE, direction: "flat" } as const;
+  const format = { locale, precision: quote?.precision ?? 0 };
   return {
-    column: { symbol: compactSymbol, ...figures },
-    featured: {
-      symbol,
-      name: "",
-      ...figures,
-      compactSymbol,
-      compactPrice: MISSING_VALUE,
-      compactChange: MISSING_VALUE,
-      ...scaleSparkline([], null),
-    },
+    symbol,
+    compactSymbol: formatCompactSymbol(symbol),
+    name: quote ? truncateForPayload(quote.name, MAX_NAME_BYTES) : "",
+    price: quote ? formatQuotePrice(quote, locale) : MISSING_VALUE,
+    columnPrice: quote
+      ? formatCompactPrice(quote.price, format, MAX_COLUMN_PRICE_LENGTH)
+      : MISSING_VALUE,
+    compactPrice: quote ? formatCompactPrice(quote.price, format) : MISSING_VALUE,
   };
 }
 
-export function formatActivityQuote(
+function hasSamePriceTexts(a: Quote, b: Quote): boolean {
+  return (
+    a.price === b.price &&
+    a.precision === b.precision &&
+    a.currency === b.currency &&
+    a.kind === b.kind &&
+    a.name === b.name
+  );
+}
+
+export function getPriceTexts(
   tickerId: string,
   quote: Quote | undefined,
   separator: DecimalSeparator,
-): FormattedQuote {
-  if (!quote) return formatMissingQuote(tickerId);
-  const cache = cacheBySeparator[separator];
-  let formatted = cache.get(quote);
-  if (!formatted) {
-    formatted = formatQuote(quote, getLocaleForSeparator(separator));
-    cache.set(quote, formatted);
-  }
-  return formatted;
+): PriceTexts {
+  const cached = priceCaches[separator].get(tickerId);
+  if (quote && cached && hasSamePriceTexts(quote, cached.quote)) return cached.texts;
+  const texts = formatPriceTexts(tickerId, quote, getLocaleForSeparator(separator));
+  if (quote) storeInCache(priceCaches[separator], tickerId, { quote, texts });
+  return texts;
+}
+
+export function getChangeTexts(changePct: number | null, separator: DecimalSeparator): ChangeTexts {
+  const basisPoints = changePct && Math.sign(changePct) * Math.round(Math.abs(changePct) * 100);
+  const cached = changeCaches[separator].get(basisPoints);
+  if (cached) return cached;
+  const roundedPct = basisPoints && basisPoints / 100;
+  const locale = getLocaleForSeparator(separator);
+  return storeInCache(changeCaches[separator], basisPoints, {
+    change: formatChangePercent(roundedPct, locale),
+    compactChange: formatCompactChange(roundedPct, locale),
+    direction: getDirection(roundedPct),
+  });
 }

@@ -18,10 +18,10 @@ export function scaleSparkline(
   const pointCount = Math.min(prices.length, maxPointCount);
   if (pointCount < 2) return { points: [], baseline: 0 };
   const step = (prices.length - 1) / (pointCount - 1);
-  const samples = Array.from(
-    { length: pointCount },
-    (_, index) => prices[Math.round(index * step)] as number,
-  );
+  const samples: number[] = [];
+  for (let index = 0; index < pointCount; index += 1) {
+    samples.push(prices[Math.round(index * step)] as number);
+  }
   const reference = dayOpen ?? (samples[0] as number);
   const low = Math.min(reference, ...samples);
   const range = Math.max(reference, ...samples) - low;

@@ -124,7 +124,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingLeft: 12,
     borderRadius: 30,
-    overflow: "hidden",
     backgroundColor: "#FFFFFF24",
   },
   appIcon: {

@@ -50,7 +50,7 @@ export function Wallpaper({ colorScheme }: WallpaperProps): ReactElement {
         </LinearGradient>
       </Defs>
       <Rect width="393" height="500" fill={`url(#${id}sky)`} />
-      <Circle cx="282" cy="452" r="26" fill={colors.sun} />
+      <Circle cx="196" cy="484" r="30" fill={colors.sun} />
       <Path d="M190 500l38-22 26 5 34-15 42 14 30-8 33 12v14z" fill={colors.far} />
       <Rect y="499" width="393" height="353" fill={`url(#${id}sea)`} />
       <Path d="M0 520v-42l32-20 30 8 34-22 40 30 28 10 36 36z" fill={colors.near} />

@@ -29,6 +29,11 @@ describe("buildActivityProps", () => {
     expect(buildProps([apple], { decimalSeparator: "," }).featured.compactPrice).toBe("231,46");
   });
 
+  it("shows the new price of a ticker that it formatted before", () => {
+    buildProps([apple]);
+    expect(buildProps([{ ...apple, price: 232.1 }]).featured.price).toBe("$232.10");
+  });
+
   it("wraps rotationIndex around the tickers", () => {
     const symbols = [0, 1, 2, 3].map(
       (rotationIndex) => buildProps([bitcoin, apple], { rotationIndex }).featured.symbol,
