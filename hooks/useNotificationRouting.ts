@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { getNotificationPath } from "@/core/alerts/getNotificationPath";
 import { useServices } from "./useRuntime";
 
-/** Opens the screen of each tapped notification. Call it in the component that renders the root stack. */
+/** Opens the screen of each tapped notification. Call it once, beside the root stack. */
 export function useNotificationRouting(): void {
   const { push } = useServices();
   const router = useRouter();

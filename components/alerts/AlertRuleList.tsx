@@ -14,7 +14,7 @@ interface AlertRuleListProps {
 export function AlertRuleList({ rules, onPressRule }: AlertRuleListProps): ReactElement {
   const nowMs = useNowMs(MINUTE_MS);
   return (
-    <Section footnote="Alerts arrive even when Skerry is closed. After one is sent, it waits out its own number of minutes before it can repeat.">
+    <Section footnote="Alerts arrive even when Skerry is closed. Each one is sent at most once per time window.">
       <ListGroup>
         {rules.map((rule) => (
           <AlertRuleRow key={rule.id} rule={rule} nowMs={nowMs} onPress={onPressRule} />

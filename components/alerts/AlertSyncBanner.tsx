@@ -9,9 +9,7 @@ export function AlertSyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const relayStatus = useStore(useStores().islandStatus, (state) => state.relayStatus);
   if (!isOnline) {
-    return (
-      <Banner icon="cloud-off-outline" text="You're offline. Changes apply when you reconnect." />
-    );
+    return <Banner icon="cloud-off-outline" text="You're offline" detail="Changes apply later" />;
   }
   if (relayStatus === "unreachable" || relayStatus === "refused") {
     return (

@@ -26,7 +26,7 @@ export function DeleteAlertButton({ rule, onDeleted }: DeleteAlertButtonProps): 
       {isConfirming && (
         <ConfirmDialog
           title="Delete this alert?"
-          message={`You will no longer be notified of ${formatAlertCondition(rule, locale)}.`}
+          message={formatAlertCondition(rule, locale)}
           confirmLabel="Delete alert"
           onConfirm={deleteRule}
           onCancel={() => setIsConfirming(false)}

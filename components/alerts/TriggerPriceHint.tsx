@@ -16,7 +16,7 @@ export function TriggerPriceHint({ tickerId, condition }: TriggerPriceHintProps)
   const locale = useLocale();
   const quote = useQuote(tickerId);
   return (
-    <AppText variant="secondary" tone="muted" isNumeric style={styles.hint}>
+    <AppText variant="secondary" tone="muted" style={styles.hint}>
       {quote && condition
         ? formatTriggerPrices(quote, condition.thresholdPct, locale)
         : "A move up or down sends one notification."}

@@ -43,7 +43,7 @@ export function AlertIllustration(): ReactElement {
 
   return (
     <PhoneIllustration screenContent={chart}>
-      <FloatingCard y={240} height={76}>
+      <FloatingCard y={254} height={76}>
         <Defs>
           <ClipPath id={iconClipId}>
             <Rect {...ICON_FRAME} rx={10} />
