@@ -9,6 +9,7 @@ import { getSiteName, getUrlKey } from "@/core/news/webUrl";
 import { useAppTheme } from "@/hooks/useAppTheme";
 import { useIsOnline } from "@/hooks/useQuote";
 import { useRuntime } from "@/hooks/useRuntime";
+import { useStorySource } from "@/hooks/useStorySource";
 import { ArticleSkeleton } from "./ArticleSkeleton";
 
 const INITIAL_PROGRESS = 0.1;
@@ -26,6 +27,7 @@ export function ArticleReader({ url }: ArticleReaderProps): ReactElement {
   const { ArticleView, device, clock } = services;
   const isOnline = useIsOnline();
   const [currentUrl, setCurrentUrl] = useState(url);
+  const source = useStorySource(url);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [phase, setPhase] = useState<"loading" | "visible" | "failed">("loading");
 
@@ -45,11 +47,13 @@ export function ArticleReader({ url }: ArticleReaderProps): ReactElement {
     setPhase("loading");
   }
 
+  const siteName = getSiteName(currentUrl);
+  const isOriginalSite = siteName === getSiteName(url);
   const openInBrowser = (): Promise<void> => device.openUrl(currentUrl);
 
   return (
     <>
-      <StackHeader title={getSiteName(currentUrl)}>
+      <StackHeader title={source && isOriginalSite ? source : siteName}>
         <CircleButton
           icon="export-variant"
           label="Share"
@@ -65,7 +69,7 @@ export function ArticleReader({ url }: ArticleReaderProps): ReactElement {
             title={isOnline ? "Couldn't open this story" : "You're offline"}
             message={
               isOnline
-                ? "The site didn't answer, or the story has moved."
+                ? "The site didn't answer. It may be down, or the story may have moved."
                 : "Connect to the internet to read this story."
             }
           >

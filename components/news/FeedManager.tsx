@@ -26,7 +26,7 @@ export function FeedManager(): ReactElement {
       {!isOnline && <Banner icon="wifi-off" text="You're offline" />}
       <Section
         title="Outlets"
-        footnote="Outlets marked “Breaking news” can briefly take over the island."
+        footnote="Outlets marked “Breaking news” can show a headline on the island for a few seconds."
       >
         <ListGroup>
           {builtInFeeds.map((feed) => (

@@ -64,7 +64,7 @@ export function NewsBrowser(): ReactElement {
           ))}
         </ChipGroup>
         {hasStories && !isOnline && (
-          <Banner icon="wifi-off" text="You're offline" detail="Saved headlines" />
+          <View style={styles.banner}><Banner icon="wifi-off" text="You're offline" detail="Saved headlines" /></View>
         )}
       </View>
       {filteredStories.length > 0 ? (
@@ -88,5 +88,6 @@ export function NewsBrowser(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4, gap: 4 },
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 2 },
+  banner: { paddingTop: 6, paddingBottom: 8 },
 });

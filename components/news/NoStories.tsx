@@ -29,7 +29,7 @@ export function NoStories({ isRetrying, onRetry }: NoStoriesProps): ReactElement
       <EmptyState
         icon="rss-off"
         title="All feeds are off"
-        message="Turn on an outlet or add a feed of your own."
+        message="Turn on an outlet, or add a feed of your own to see its stories here."
       >
         <Button label="Choose feeds" onPress={openFeeds} />
       </EmptyState>

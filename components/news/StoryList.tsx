@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { type RefreshControlProps, StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { CARD_RADIUS, SCREEN_MARGIN } from "@/constants/layout";
@@ -11,8 +11,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useNowMs } from "@/hooks/useNowMs";
 import { StoryRow } from "./StoryRow";
 
-// New stories move the list only while it is at the top; further down, the reader keeps position.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 40 };
+const MAX_TOP_OFFSET = 40;
 
 interface StoryListProps {
   stories: Story[];
@@ -25,6 +24,7 @@ export function StoryList({ stories, matchTickers, refreshControl }: StoryListPr
   const { colors } = useAppTheme();
   const paddingBottom = useBottomInset();
   const nowMs = useNowMs(MINUTE_MS);
+  const [isAtTop, setIsAtTop] = useState(true);
   return (
     <FlashList
       data={stories}
@@ -41,7 +41,9 @@ export function StoryList({ stories, matchTickers, refreshControl }: StoryListPr
           <StoryRow story={item} nowMs={nowMs} tickerIds={matchTickers(item.title)} />
         </View>
       )}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= MAX_TOP_OFFSET)}
+      // At the top, new stories come into view. Further down, the visible rows keep their position.
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom }}
     />

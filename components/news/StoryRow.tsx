@@ -9,6 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { getArticlePath } from "@/core/deepLinks";
 import { isStoryBreaking, type Story } from "@/core/news/buildStories";
 import { formatAge } from "@/core/news/formatAge";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useStores } from "@/hooks/useRuntime";
 import { TickerTag } from "./TickerTag";
 
@@ -24,6 +25,7 @@ interface StoryRowProps {
 export function StoryRow({ story, nowMs, tickerIds = [] }: StoryRowProps): ReactElement {
   const router = useRouter();
   const isRead = useStore(useStores().readStories, (state) => story.key in state.readAtByKey);
+  const isLargeText = useIsLargeText();
   const isBreaking = isStoryBreaking(story, nowMs);
   const age = formatAge(nowMs - story.publishedAt);
   const spokenParts = [
@@ -40,7 +42,7 @@ export function StoryRow({ story, nowMs, tickerIds = [] }: StoryRowProps): React
       onPress={() => router.push(getArticlePath(story.link))}
       style={styles.row}
     >
-      <View style={styles.byline}>
+      <View style={[styles.byline, isLargeText && styles.wrapped]}>
         {isBreaking && <Badge label="Breaking" tone="loss" />}
         <AppText
           variant="label"
@@ -76,6 +78,7 @@ export function StoryRow({ story, nowMs, tickerIds = [] }: StoryRowProps): React
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 14, gap: 4 },
   byline: { flexDirection: "row", alignItems: "center", gap: 4 },
+  wrapped: { flexWrap: "wrap" },
   source: { flexShrink: 1 },
   age: { flexGrow: 1, flexShrink: 0 },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 4 },
