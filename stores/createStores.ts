@@ -1,5 +1,6 @@
 import { createAlertsStores } from "./alerts/createAlertsStores";
 import { createBillingStores } from "./billing/createBillingStores";
+import { createChartStore } from "./chart/chartStore";
 import { createIslandStores } from "./island/createIslandStores";
 import { createNewsStores } from "./news/createNewsStores";
 import type { Persistence } from "./persistence/createPersistence";
@@ -20,6 +21,7 @@ export function createStores(persistence: Persistence) {
     recentSearches: createRecentSearchesStore(persistence),
     quotes: createQuotesStore(),
     quoteCache: createQuoteCacheStore(persistence),
+    chart: createChartStore(),
     toast: createToastStore(),
     ...createAlertsStores(persistence),
     ...createBillingStores(persistence),

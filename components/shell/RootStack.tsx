@@ -1,6 +1,7 @@
 import { Stack } from "expo-router/stack";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
+import { ScreenPortalScope } from "@/components/ui/ScreenPortal";
 import { useLimitPaywall } from "@/hooks/useLimitPaywall";
 import { useNotificationRouting } from "@/hooks/useNotificationRouting";
 import { useStores } from "@/hooks/useRuntime";
@@ -16,7 +17,10 @@ export function RootStack(): ReactElement {
   useLimitPaywall();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenLayout={({ children }) => <ScreenPortalScope>{children}</ScreenPortalScope>}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" options={FADE_OPTIONS} />
           <Stack.Screen name="search" options={SLIDE_UP_OPTIONS} />

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
+import { Dialog } from "react-native-paper";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { ScreenPortal } from "./ScreenPortal";
 
 interface ConfirmDialogProps {
   title: string;
@@ -25,7 +26,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <Portal>
+    <ScreenPortal>
       <Dialog visible onDismiss={onCancel}>
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <AppText role="heading" variant="heading">
@@ -42,7 +43,7 @@ export function ConfirmDialog({
           </View>
         </View>
       </Dialog>
-    </Portal>
+    </ScreenPortal>
   );
 }
 

@@ -7,7 +7,6 @@ import {
 } from "react";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
-import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
@@ -16,6 +15,7 @@ import { useAppTheme } from "@/hooks/useAppTheme";
 import { AppText } from "./AppText";
 import { CircleButton } from "./CircleButton";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { ScreenPortal } from "./ScreenPortal";
 
 const ENTRY_OFFSET = 320;
 const CLOSE_DRAG_DISTANCE = 90;
@@ -56,7 +56,7 @@ export function Sheet({
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   return (
-    <Portal>
+    <ScreenPortal>
       <Pressable
         aria-hidden
         onPress={requestClose}
@@ -111,7 +111,7 @@ export function Sheet({
           onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}
-    </Portal>
+    </ScreenPortal>
   );
 }
 

@@ -30,6 +30,11 @@
       [data-testid="phone"] {
         user-select: none;
       }
+      /* Focusing a field in a sheet that is still sliding in must not scroll the screen. */
+      div[data-testid="app"],
+      div[data-testid="phone"] > div {
+        overflow: clip;
+      }
     </style>
   </head>
   <body>
