@@ -33,6 +33,8 @@ export interface RelayConfig {
   newsFeeds: readonly BuiltInFeed[];
   /** The limit for one client address, in one relay process. */
   maxRequestsPerMinute: number;
+  /** Bounds the rows and rules that one client address can add. Unlimited when absent. */
+  maxNewDevicesPerHour?: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
 }

@@ -43,6 +43,7 @@ const variablesSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120),
+  MAX_NEW_DEVICES_PER_HOUR: z.coerce.number().int().positive().default(60),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(",").map((address) => address.trim()))
@@ -129,6 +130,7 @@ export function readSettings(environment: Record<string, string | undefined>): {
     },
     newsFeeds: variables.NEWS_FEEDS,
     maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,
+    maxNewDevicesPerHour: variables.MAX_NEW_DEVICES_PER_HOUR,
     trustedProxies: variables.TRUSTED_PROXIES,
   };
   return { config, logLevel: variables.LOG_LEVEL };

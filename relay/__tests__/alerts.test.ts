@@ -2,6 +2,7 @@ import { MINUTE_MS } from "@/core/time/clock";
 import { AAPL, BTC, BTC_RULE, buildRegistration, ETH } from "./support/fixtures";
 import { setUpEnvironment } from "./support/setUpEnvironment";
 import { register } from "./support/startTestEnvironment";
+import { waitUntil } from "./support/waitUntil";
 
 const environment = setUpEnvironment();
 
@@ -83,4 +84,15 @@ it("does not fire on a stale price", async () => {
   await environment.waitForAlertEvaluation(relay);
 
   expect(environment.getPushes(pushToken)).toEqual([]);
+});
+
+it("sends a bad token one push, however many of its rules fire", async () => {
+  environment.stepPrice(BTC, 80_000, 82_000);
+  environment.apns.setRefusal(() => ({ status: 400, reason: "BadDeviceToken" }));
+  const alerts = [5, 15, 60].map((windowMin) => ({ ...BTC_RULE, windowMin }));
+  await register(await environment.startRelay(), buildRegistration({ alerts }));
+  const statement = "SELECT FROM registrations WHERE push_token IS NULL";
+  await waitUntil(async () => (await environment.query(statement)).length === 1);
+
+  expect(environment.exchanges).toHaveLength(1);
 });

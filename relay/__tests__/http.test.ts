@@ -171,6 +171,15 @@ describe("the rate limit", () => {
     expect((await response.json()).error).toMatch(/Rate limit exceeded, retry in/);
   });
 
+  it("refuses new devices beyond the hourly limit and still serves known ones", async () => {
+    const relay = await environment.startRelay({ maxNewDevicesPerHour: 1 });
+    const known = buildRegistration();
+    await register(relay, known);
+
+    expect((await putRegistration(relay, buildRegistration())).status).toBe(429);
+    expect((await putRegistration(relay, known)).status).toBe(200);
+  });
+
   it("counts by the address that a trusted proxy appended", async () => {
     const limits = { maxRequestsPerMinute: 1, trustedProxies: ["127.0.0.1"] };
     const addresses = ["192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.1"];
@@ -193,7 +202,7 @@ it("reports the health of the database, APNs and the providers", async () => {
     status: "ok",
     database: "ok",
     apns: { sandbox: "ok", production: "ok" },
-    providers: { crypto: "unknown", market: "unknown" },
+    providers: { crypto: "idle", market: "idle" },
   });
 });
 

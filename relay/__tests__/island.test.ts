@@ -1,4 +1,12 @@
-import { AAPL, BTC, buildIslandRegistration, createToken, getProps } from "./support/fixtures";
+import {
+  AAPL,
+  BTC,
+  BTC_RULE,
+  buildIslandRegistration,
+  buildRegistration,
+  createToken,
+  getProps,
+} from "./support/fixtures";
 import { setUpEnvironment } from "./support/setUpEnvironment";
 import { register } from "./support/startTestEnvironment";
 import { waitUntil } from "./support/waitUntil";
@@ -88,4 +96,30 @@ it("keeps about 240 free seconds an hour after a dismissal at 60 s", async () =>
     return current.islandState === "ended" && current;
   });
   expect(response.freeSecondsLeft).toBe(240);
+});
+
+it("serves prices while another client watches thousands of invalid symbols", async () => {
+  const relay = await environment.startRelay();
+  for (let device = 0; device < 30; device += 1) {
+    const alerts = Array.from({ length: 100 }, (_, index) => ({
+      ...BTC_RULE,
+      symbol: `${index % 2 === 0 ? "mkt" : "crypto"}:INVALID${device}X${index}`,
+    }));
+    await register(relay, buildRegistration({ alerts }));
+  }
+  await waitUntil(() => environment.yahoo.getRequestCount() > 0);
+  const registration = buildIslandRegistration({ symbols: [BTC, AAPL] });
+  await register(relay, registration);
+
+  const { tickers } = getProps(await environment.waitForPush(registration.activityToken, 1));
+  expect(tickers).toMatchObject([{ status: "live" }, { status: "live" }]);
+});
+
+it("keeps pushing to others when one row cannot be processed", async () => {
+  const { relay } = await startIsland();
+  await environment.query("UPDATE registrations SET island_view = '{}', next_push_at = 0");
+  const registration = buildIslandRegistration();
+  await register(relay, registration);
+
+  expect(await environment.waitForPush(registration.activityToken, 1)).toBeDefined();
 });

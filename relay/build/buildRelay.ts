@@ -4,6 +4,9 @@ import { build } from "esbuild";
 
 const RELAY_DIRECTORY = path.join(__dirname, "..");
 
+/** With the default limit of several GB, V8 lets the heap grow to four times the live data. */
+export const HEAP_LIMIT_FLAG = "--max-old-space-size=512";
+
 /** Writes a directory that runs with Node alone. Returns the paths of the bundled files. */
 export async function buildRelay(
   outputDirectory: string,
@@ -25,7 +28,8 @@ export async function buildRelay(
   await cp(path.join(RELAY_DIRECTORY, "migrations"), path.join(outputDirectory, "migrations"), {
     recursive: true,
   });
-  const manifest = { private: true, type: "commonjs", main: "main.js" };
+  const scripts = { start: `node ${HEAP_LIMIT_FLAG} main.js` };
+  const manifest = { private: true, type: "commonjs", scripts };
   await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest, null, 2));
   return Object.keys(metafile.inputs);
 }

@@ -1,8 +1,9 @@
 import path from "node:path";
-import { buildRelay } from "@/relay/build/buildRelay";
+import { buildRelay, HEAP_LIMIT_FLAG } from "@/relay/build/buildRelay";
 
 const outputDirectory = path.join(__dirname, "..", "dist");
 
 buildRelay(outputDirectory).then(() => {
-  console.log(`Built the relay. Start it with: node ${path.join(outputDirectory, "main.js")}`);
+  const entryPath = path.join(outputDirectory, "main.js");
+  console.log(`Built the relay. Start it with: node ${HEAP_LIMIT_FLAG} ${entryPath}`);
 });

@@ -6,7 +6,7 @@ import type { Counters } from "@/relay/runtime/createCounters";
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type Queries = Pick<NodePgDatabase, "select" | "insert" | "update" | "delete" | "execute">;
+export type Queries = NodePgDatabase;
 
 export interface Database {
   queries: Queries;

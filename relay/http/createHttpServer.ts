@@ -1,12 +1,16 @@
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { type FastifyError, type FastifyInstance } from "fastify";
 import { MAX_REGISTRATION_BYTES, registrationSchema } from "@/core/island/registration";
-import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import type { RelayConfig } from "@/relay/config";
 import type { Health } from "@/relay/http/getHealth";
 import { InvalidFieldError, parseInput } from "@/relay/http/parseInput";
 import { buildRegistrationResponse } from "@/relay/registration/buildRegistrationResponse";
-import { deleteRegistration, saveRegistration } from "@/relay/registration/registrationStore";
+import {
+  deleteRegistration,
+  hasRegistration,
+  saveRegistration,
+} from "@/relay/registration/registrationStore";
 import { describeError } from "@/relay/runtime/describeError";
 import type { RelayContext } from "@/relay/runtime/relayContext";
 
@@ -26,6 +30,9 @@ export async function createHttpServer(
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
   });
   await server.register(rateLimit, { max: config.maxRequestsPerMinute, timeWindow: MINUTE_MS });
+  const limitNewDevices =
+    config.maxNewDevicesPerHour &&
+    server.createRateLimit({ max: config.maxNewDevicesPerHour, timeWindow: HOUR_MS });
 
   server.addHook("onResponse", async (_request, reply) => {
     counters.increment(`http.${reply.statusCode}`);
@@ -45,11 +52,18 @@ export async function createHttpServer(
     return reply.code(503).send({ error: "the relay is unavailable; retry later" });
   });
 
-  server.put("/registration", async (request) => {
+  server.put("/registration", async (request, reply) => {
     const registration = parseInput(registrationSchema, request.body);
     const { apnsEnvironment } = registration;
     if (!config.apns.endpoints[apnsEnvironment]) {
       throw new InvalidFieldError("apnsEnvironment", `this relay has no ${apnsEnvironment} key`);
+    }
+    if (limitNewDevices && !(await hasRegistration(database, registration.deviceId))) {
+      const limit = await limitNewDevices(request);
+      if (!limit.isAllowed && limit.isExceeded) {
+        const error = `this address has registered ${limit.max} new devices within an hour`;
+        return reply.code(429).header("retry-after", limit.ttlInSeconds).send({ error });
+      }
     }
     const nowMs = clock.getNowMs();
     return buildRegistrationResponse(await saveRegistration(database, registration, nowMs), nowMs);

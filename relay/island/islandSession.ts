@@ -105,10 +105,15 @@ function getNextPushAt(session: IslandSession | null, tzOffsetMin: number): numb
 
 export const SESSION_COLUMNS = ["islandSession", "nextPushAt"] as const;
 
+export interface SessionColumns {
+  islandSession: IslandSession | null;
+  nextPushAt: number | null;
+}
+
 /** Returns the values of `SESSION_COLUMNS`, which must be written together. */
 export function buildSessionColumns(
   session: IslandSession | null,
   { tzOffsetMin }: IslandView,
-): { islandSession: IslandSession | null; nextPushAt: number | null } {
+): SessionColumns {
   return { islandSession: session, nextPushAt: getNextPushAt(session, tzOffsetMin) };
 }

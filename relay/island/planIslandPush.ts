@@ -122,8 +122,8 @@ function planUpdate(session: IslandSession, input: PlanInput): IslandPlan {
     news !== undefined || (hasStaleChanged && recentTimes.length < MAX_HIGH_PRIORITY_PER_HOUR);
   const timestampSec = getNextTimestampSec(session, nowMs);
   return {
-    session: {
-      ...session,
+    // On this hot path, Object.assign is several times faster than a spread that adds keys.
+    session: Object.assign({}, session, {
       position,
       nextRotationAt: news ? nowMs + TAKEOVER_MS : getNextRotationAt(session, input),
       nextStaleAt,
@@ -132,7 +132,7 @@ function planUpdate(session: IslandSession, input: PlanInput): IslandPlan {
       lastTimestampSec: timestampSec,
       staleTickerIds,
       highPriorityTimes: isHighPriority ? [...recentTimes, nowMs] : recentTimes,
-    },
+    }),
     push: buildUpdatePush({ props, timestampSec, nowMs }, isHighPriority ? 10 : 5),
   };
 }

@@ -1,14 +1,19 @@
 import { inArray, lte } from "drizzle-orm";
+import { MINUTE_MS } from "@/core/time/clock";
 import type { ApnsClient } from "@/relay/apns/createApnsClient";
 import type { Push } from "@/relay/apns/push";
-import { modifyRegistrations } from "@/relay/database/modifyRegistrations";
+import { modifyRegistrations, type PartialRow } from "@/relay/database/modifyRegistrations";
 import { registrations } from "@/relay/database/schema";
 import {
   applyPushOutcome,
   type IslandPushResult,
   isWorthRecording,
 } from "@/relay/island/applyPushOutcome";
-import { buildSessionColumns, SESSION_COLUMNS } from "@/relay/island/islandSession";
+import {
+  buildSessionColumns,
+  SESSION_COLUMNS,
+  type SessionColumns,
+} from "@/relay/island/islandSession";
 import { type IslandQuotes, planIslandPush } from "@/relay/island/planIslandPush";
 import { describeError } from "@/relay/runtime/describeError";
 import type { RelayContext } from "@/relay/runtime/relayContext";
@@ -18,6 +23,10 @@ const INTERVAL_MS = 200;
 const BATCH_SIZE = 500;
 /** Above this many unanswered pushes, due rows wait in the database, for any relay process. */
 export const MAX_PENDING_PUSHES = 2 * BATCH_SIZE;
+
+const CLAIM_COLUMNS = ["apnsEnvironment", "islandView", "islandSession"] as const;
+
+type DueRow = PartialRow<(typeof CLAIM_COLUMNS)[number]>;
 
 interface Claim extends Omit<IslandPushResult, "outcome"> {
   deviceId: string;
@@ -36,22 +45,33 @@ export function startIslandScheduler(
   const pendingSends = new Set<Promise<void>>();
   let resultsByDeviceId = new Map<string, IslandPushResult[]>();
 
+  function planRow(row: DueRow, claims: Claim[]): SessionColumns {
+    const { deviceId, apnsEnvironment: environment, islandView, islandSession: before } = row;
+    if (!before?.token) return buildSessionColumns(before, islandView);
+    const { session, push } = planIslandPush(before, islandView, quotes, clock.getNowMs());
+    if (push) {
+      const { token } = before;
+      claims.push({ deviceId, before, after: session, push: { environment, token, ...push } });
+    }
+    return buildSessionColumns(session, islandView);
+  }
+
   async function claimDuePushes(): Promise<{ claims: Claim[]; rowCount: number }> {
     const claims: Claim[] = [];
     const rows = await modifyRegistrations(database, {
-      read: ["apnsEnvironment", "islandView", "islandSession"],
+      read: CLAIM_COLUMNS,
       write: SESSION_COLUMNS,
       where: lte(registrations.nextPushAt, clock.getNowMs()),
       claimOrder: registrations.nextPushAt,
       limit: BATCH_SIZE,
-      modify({ deviceId, apnsEnvironment: environment, islandView, islandSession: before }) {
-        if (!before?.token) return buildSessionColumns(before, islandView);
-        const { session, push } = planIslandPush(before, islandView, quotes, clock.getNowMs());
-        if (push) {
-          const { token } = before;
-          claims.push({ deviceId, before, after: session, push: { environment, token, ...push } });
+      modify(row) {
+        try {
+          return planRow(row, claims);
+        } catch (error) {
+          // Otherwise this row would head every later batch and stop all islands.
+          logger.error({ error: describeError(error) }, "an island's push could not be built");
+          return { islandSession: row.islandSession, nextPushAt: clock.getNowMs() + MINUTE_MS };
         }
-        return buildSessionColumns(session, islandView);
       },
     });
     return { claims, rowCount: rows.length };

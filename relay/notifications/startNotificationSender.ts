@@ -64,23 +64,37 @@ export function startNotificationSender(
     return claims;
   }
 
-  async function sendClaim(claim: Claim, nowMs: number): Promise<void> {
-    const { deviceId, environment, token, notifications } = claim;
-    const results = notifications.map(async ({ collapseId, content, expiresAt }) => {
-      const outcome = await apns.sendPush({
-        environment,
-        token,
-        pushType: "alert",
-        priority: 10,
-        expiresAt,
-        sendDeadlineAt: nowMs + MAX_QUEUE_TIME_MS,
-        collapseId,
-        payload: buildNotificationPayload(content),
-      });
-      counters.increment(`notifications.${outcome.type}`);
-      return { token, collapseId, outcome };
+  async function sendNotification(
+    { environment, token }: Claim,
+    { collapseId, content, expiresAt }: PendingNotification,
+    nowMs: number,
+  ): Promise<NotificationResult> {
+    const outcome = await apns.sendPush({
+      environment,
+      token,
+      pushType: "alert",
+      priority: 10,
+      expiresAt,
+      sendDeadlineAt: nowMs + MAX_QUEUE_TIME_MS,
+      collapseId,
+      payload: buildNotificationPayload(content),
     });
-    resultsByDeviceId.set(deviceId, await Promise.all(results));
+    counters.increment(`notifications.${outcome.type}`);
+    return { token, collapseId, outcome };
+  }
+
+  // The first notification probes the token, because APNs closes connections that send to bad ones.
+  async function sendClaim(claim: Claim, nowMs: number): Promise<void> {
+    const [first, ...others] = claim.notifications;
+    if (!first) return;
+    const probe = await sendNotification(claim, first, nowMs);
+    const isTokenUsable = ["accepted", "rejected"].includes(probe.outcome.type);
+    const results = others.map((other) =>
+      isTokenUsable
+        ? sendNotification(claim, other, nowMs)
+        : { ...probe, collapseId: other.collapseId },
+    );
+    resultsByDeviceId.set(claim.deviceId, await Promise.all([probe, ...results]));
   }
 
   async function recordResults(): Promise<void> {

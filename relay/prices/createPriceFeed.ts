@@ -4,6 +4,7 @@ import { MAX_WINDOW_MIN } from "@/core/alerts/alertRule";
 import type { Candle } from "@/core/prices/candle";
 import { createPriceSources } from "@/core/prices/createPriceSources";
 import { createQuoteTracker } from "@/core/prices/createQuoteTracker";
+import { STALE_AFTER_MS } from "@/core/prices/quote";
 import { getSourceId, type SourceId } from "@/core/prices/ticker";
 import { type Clock, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import type { RelayConfig } from "@/relay/config";
@@ -17,8 +18,8 @@ const CATCH_UP_TIMEOUT_MS = 2 * SECOND_MS;
 /** The longest alert window, and an hour in which a rarely traded coin can have a candle. */
 const BACKFILL_SPAN_MS = (MAX_WINDOW_MIN + 60) * MINUTE_MS;
 
-/** "unknown" while the source has supplied none of the tickers in use. */
-export type SourceStatus = "ok" | "unavailable" | "unknown";
+/** "unavailable" when tickers have been needed for 30 s and none of them has a fresh price. */
+export type SourceStatus = "ok" | "unavailable" | "idle";
 
 /** Quotes for the whole process. Reading a ticker subscribes to it until it is no longer read. */
 export interface PriceFeed extends IslandQuotes {
@@ -86,13 +87,11 @@ export function createPriceFeed(providers: RelayConfig["providers"], clock: Cloc
     getMinuteCandles: (tickerId) =>
       sources[getSourceId(tickerId)].getCandles(tickerId, "1m", "background", BACKFILL_SPAN_MS),
 
-    // A ticker without a quote proves nothing, because its symbol may be invalid.
     getSourceStatus(sourceId) {
-      const quotes = [...demandByTickerId.keys()]
-        .filter((tickerId) => getSourceId(tickerId) === sourceId)
-        .flatMap((tickerId) => tracker.getQuote(tickerId, 0) ?? []);
-      if (quotes.length === 0) return "unknown";
-      return quotes.every(({ stale }) => stale) ? "unavailable" : "ok";
+      const cutoffMs = clock.getNowMs() - STALE_AFTER_MS;
+      const demands = [...demandByTickerId].filter(([id]) => getSourceId(id) === sourceId);
+      if (demands.some(([id]) => tracker.getQuote(id, 0)?.stale === false)) return "ok";
+      return demands.some(([, { firstReadAt }]) => firstReadAt < cutoffMs) ? "unavailable" : "idle";
     },
 
     stop() {

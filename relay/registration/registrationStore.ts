@@ -46,6 +46,10 @@ export async function saveRegistration(
   });
 }
 
+export async function hasRegistration({ queries }: Database, deviceId: string): Promise<boolean> {
+  return (await queries.$count(registrations, eq(registrations.deviceId, deviceId))) > 0;
+}
+
 export async function deleteRegistration(database: Database, deviceId: string): Promise<void> {
   await database.queries.delete(registrations).where(eq(registrations.deviceId, deviceId));
 }
