@@ -2,7 +2,11 @@ import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { expect, test } from "./support/fixtures";
 import { startIsland } from "./support/island";
 import { getArticleHeading } from "./support/news";
-import { buildNotificationStorage, recordNotificationPushes, waitForAlertRegistration } from "./support/notifications";
+import {
+  buildNotificationStorage,
+  recordNotificationPushes,
+  waitForAlertRegistration,
+} from "./support/notifications";
 import type { Preview } from "./support/preview";
 
 const HEADLINE = "Central bank cuts rates in a surprise move";
@@ -13,9 +17,15 @@ async function publishBreakingNews(preview: Preview) {
   await preview.advanceClock(MINUTE_MS);
 }
 
-test("breaking news takes over a running island for 8 s, with no notification by default", async ({ page, preview }) => {
+test("breaking news takes over a running island for 8 s, with no notification by default", async ({
+  page,
+  preview,
+}) => {
   const notificationPushes = recordNotificationPushes(page);
-  await preview.openApp({ tickerIds: ["crypto:BTC"], systemStorage: buildNotificationStorage("granted") });
+  await preview.openApp({
+    tickerIds: ["crypto:BTC"],
+    systemStorage: buildNotificationStorage("granted"),
+  });
   await startIsland(preview);
   await preview.showScreen("Home Screen");
 
@@ -30,7 +40,10 @@ test("breaking news takes over a running island for 8 s, with no notification by
 
 test("with news notifications on, tapping one opens its article", async ({ page, preview }) => {
   const notification = preview.phone.getByTestId("notification");
-  await preview.openApp({ path: "/settings/island", systemStorage: buildNotificationStorage("granted") });
+  await preview.openApp({
+    path: "/settings/island",
+    systemStorage: buildNotificationStorage("granted"),
+  });
   await Promise.all([
     waitForAlertRegistration(page, 0),
     preview.app.getByRole("switch", { name: "Send a notification for breaking news" }).click(),

@@ -64,7 +64,9 @@ export function NewsBrowser(): ReactElement {
           ))}
         </ChipGroup>
         {hasStories && !isOnline && (
-          <View style={styles.banner}><Banner icon="wifi-off" text="You're offline" detail="Saved headlines" /></View>
+          <View style={styles.banner}>
+            <Banner icon="wifi-off" text="You're offline" detail="Saved headlines" />
+          </View>
         )}
       </View>
       {filteredStories.length > 0 ? (
