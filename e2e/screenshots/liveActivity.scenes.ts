@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
+import { getPhoneModel } from "@/dev/phone/phoneModels";
 import { expect } from "../support/fixtures";
 import { getLockScreenActivity, startIsland } from "../support/island";
 import { scene } from "./scene";
@@ -12,19 +13,21 @@ const TICKER_IDS = [
   "mkt:VOD.L",
 ];
 
-scene("live activity", async ({ preview, capture }) => {
+scene("live activity", async ({ preview, capture, modelId }) => {
   const banner = getLockScreenActivity(preview);
   await preview.openApp({ tickerIds: TICKER_IDS });
   await expect(preview.getWatchlistRow("mkt:VOD.L")).toContainText("%");
   await preview.pressControl("Grant Pro");
   await startIsland(preview);
 
-  await preview.showScreen("Home Screen");
-  await expect(preview.island).toContainText("%");
-  await capture("activity-compact");
-  await preview.island.click({ delay: SECOND_MS });
-  await expect(preview.island).toContainText("VOD.L");
-  await capture("activity-expanded");
+  if (getPhoneModel(modelId).hasIsland) {
+    await preview.showScreen("Home Screen");
+    await expect(preview.island).toContainText("%");
+    await capture("activity-compact");
+    await preview.island.click({ delay: SECOND_MS });
+    await expect(preview.island).toContainText("VOD.L");
+    await capture("activity-expanded");
+  }
 
   await preview.showScreen("Lock Screen");
   await capture("activity-lock-screen");

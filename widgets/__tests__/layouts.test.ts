@@ -8,12 +8,7 @@ import {
   MINIMAL_SIZE,
   SMALL_BANNER_SIZE,
 } from "@/dev/layouts/layOutActivity";
-import {
-  APPEARANCES,
-  getCurrentProps,
-  LAYOUT_BY_WIDGET,
-  layOutWidget,
-} from "@/dev/layouts/layOutWidget";
+import { APPEARANCES, getCurrentProps, LAYOUT_BY_WIDGET } from "@/dev/layouts/layOutWidget";
 import { evaluateLayout } from "@/dev/layouts/swiftui/evaluateLayout";
 import { layOutTree } from "@/dev/layouts/swiftui/layOutTree";
 import {
@@ -28,6 +23,16 @@ import { loadExtensionRuntime, RENDERED_VIEWS } from "./extensionRuntime";
 import { ACTIVITY_STATES, WIDGET_STATES } from "./layoutStates";
 
 const BUNDLE_TIMEOUT_MS = 180_000;
+
+/** Widget sizes on a 375 by 667 pt screen, less their content margins. */
+const SMALLEST_CONTENT_SIZES = {
+  systemSmall: { width: 116, height: 116 },
+  systemMedium: { width: 289, height: 116 },
+  systemLarge: { width: 289, height: 292 },
+  accessoryCircular: { width: 68, height: 68 },
+  accessoryRectangular: { width: 153, height: 68 },
+  accessoryInline: { width: 225, height: 26 },
+};
 
 let renderInExtension: ReturnType<typeof loadExtensionRuntime>;
 
@@ -195,9 +200,12 @@ describe("the widgets", () => {
         expect(describeTree(previewRoot)).toEqual(describeTree(render(name, family, state)));
       });
 
-      it("truncates no number", () => {
-        const box = layOutWidget(render(name, family, state), family, NOW_MS);
+      it("fits the smallest iPhone without truncating a number", () => {
+        const size = SMALLEST_CONTENT_SIZES[family];
+        const box = layOutTree(render(name, family, state), size, NOW_MS);
         expect(getTruncatedTexts(box).filter((text) => /\d/.test(text))).toEqual([]);
+        expect(Math.round(box.width)).toBeLessThanOrEqual(size.width);
+        expect(Math.round(box.height)).toBeLessThanOrEqual(size.height);
       });
     });
   });
