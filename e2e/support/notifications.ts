@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Response } from "@playwright/test";
 import type { AlertRule } from "@/core/alerts/alertRule";
 import type { ReceivedPush, ServerEvent } from "@/dev/protocol";
 import type { NotificationPermission } from "@/services/pushService";
@@ -28,10 +28,12 @@ export function recordNotificationPushes(page: Page): ReceivedPush[] {
 
 /** Resolves when the relay has accepted a registration with a token and `alertCount` rules. */
 export function waitForAlertRegistration(page: Page, alertCount: number) {
-  return page.waitForResponse((response) => {
+  function isExpectedResponse(response: Response) {
     const request = response.request();
     if (request.method() !== "PUT" || !response.ok()) return false;
     const { pushToken, alerts } = request.postDataJSON();
     return Boolean(pushToken) && alerts.length === alertCount;
-  });
+  }
+  // The wait can include a page load, so only the test's own timeout applies.
+  return page.waitForResponse(isExpectedResponse, { timeout: 0 });
 }
