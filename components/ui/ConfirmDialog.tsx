@@ -48,6 +48,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: 22, paddingBottom: 12, gap: 8 },
+  content: { paddingHorizontal: 22, paddingBottom: 12, gap: 8 },
   actions: { marginTop: 12, gap: 4 },
 });
