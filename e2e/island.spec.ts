@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { expect, test } from "./support/fixtures";
-import { getLockScreenActivity, startIsland } from "./support/island";
+import { fetchRelayIslandState, getLockScreenActivity, startIsland } from "./support/island";
 
 const BTC = ["crypto:BTC"];
 const PRICE = /\d{2},\d{3}/;
@@ -112,17 +112,19 @@ test("an island dismissed after 60 s restarts an hour later with about 4 minutes
   preview,
 }) => {
   await preview.openApp({ tickerIds: BTC });
-  const firstToken = await startIsland(preview);
+  const firstRegistration = await startIsland(preview);
   await preview.showScreen("Lock Screen");
   await preview.advanceClock(MINUTE_MS);
   const unregistration = preview.page.waitForResponse(/unregister-token/);
   await preview.pressControl("Dismiss activity");
   await unregistration;
   await preview.advanceClock(HOUR_MS);
+  await expect.poll(() => fetchRelayIslandState(preview, firstRegistration)).toBe("ended");
 
   await preview.showScreen("Skerry");
   await expect(preview.getText(/(4:00|3:[345]\d) free left today/)).toBeVisible();
-  expect(await startIsland(preview, "Restart island")).not.toBe(firstToken);
+  const { activityToken } = await startIsland(preview, "Restart island");
+  expect(activityToken).not.toBe(firstRegistration.activityToken);
 });
 
 test("a double tap starts the island, which rotates on after a relaunch", async ({ preview }) => {

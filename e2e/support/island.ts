@@ -1,15 +1,30 @@
 import { expect, type Locator } from "@playwright/test";
+import type { IslandState, Registration } from "@/core/island/registration";
+import { GATEWAY_URL } from "./addresses";
 import type { Preview } from "./preview";
 
-/** Starts the island from the Watchlist, and returns the token that the relay accepted. */
-export async function startIsland(preview: Preview, buttonName = "Start Island"): Promise<string> {
-  const registration = preview.page.waitForResponse(
+/** Starts the island from the Watchlist, and returns the registration that the relay accepted. */
+export async function startIsland(
+  preview: Preview,
+  buttonName = "Start Island",
+): Promise<Registration> {
+  const responsePromise = preview.page.waitForResponse(
     (response) => response.ok() && /activityToken/.test(response.request().postData() ?? ""),
   );
   await preview.getButton(buttonName).click();
-  const { activityToken } = (await registration).request().postDataJSON();
+  const response = await responsePromise;
   await expect(preview.getText("Island is live")).toBeVisible();
-  return activityToken;
+  return response.request().postDataJSON();
+}
+
+/** Returns the relay's view of the island by repeating `registration`, which changes nothing. */
+export async function fetchRelayIslandState(
+  preview: Preview,
+  registration: Registration,
+): Promise<IslandState> {
+  const url = `${GATEWAY_URL}/relay/registration`;
+  const response = await preview.page.request.put(url, { data: registration });
+  return (await response.json()).islandState;
 }
 
 export function getLockScreenActivity(preview: Preview): Locator {
