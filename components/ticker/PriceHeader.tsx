@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -10,19 +10,20 @@ import { TONE_BY_DIRECTION } from "@/constants/tones";
 import { formatChangePercent, formatChangeValue, getDirection } from "@/core/format/formatChange";
 import { MISSING_VALUE } from "@/core/format/formatNumber";
 import { formatQuotePrice, getQuoteFormat } from "@/core/format/formatPrice";
+import { REQUEST_TIMEOUT_MS } from "@/core/http/fetchWithTimeout";
 import type { Ticker } from "@/core/prices/ticker";
-import { type DisplayQuote, useQuote } from "@/hooks/useQuote";
+import { SECOND_MS } from "@/core/time/clock";
+import { useNowMs } from "@/hooks/useNowMs";
+import { type DisplayQuote, useIsOnline, useQuote } from "@/hooks/useQuote";
 import { useLocale } from "@/hooks/useRuntime";
 import { useUpdatedLabel } from "@/hooks/useUpdatedLabel";
 
 interface PriceHeaderProps {
   tickerId: string;
   ticker: Ticker | undefined;
-  /** Whether a missing price is still expected to arrive. */
-  isLoading: boolean;
 }
 
-export function PriceHeader({ tickerId, ticker, isLoading }: PriceHeaderProps): ReactElement {
+export function PriceHeader({ tickerId, ticker }: PriceHeaderProps): ReactElement {
   const quote = useQuote(tickerId);
   return (
     <View style={styles.header}>
@@ -35,11 +36,10 @@ export function PriceHeader({ tickerId, ticker, isLoading }: PriceHeaderProps): 
             <Badge label={LABEL_BY_KIND[ticker.kind]} />
           </>
         )}
-        {!ticker && isLoading && <Skeleton width={120} height={14} />}
         <MarketBadge quote={quote} />
         {quote?.staleSince && <UpdatedBadge updatedAt={quote.staleSince} />}
       </View>
-      {quote ? <PriceLines quote={quote} /> : <MissingPrice isLoading={isLoading} />}
+      {quote ? <PriceLines quote={quote} /> : <MissingPrice />}
     </View>
   );
 }
@@ -70,8 +70,11 @@ function PriceLines({ quote }: { quote: DisplayQuote }): ReactElement {
   );
 }
 
-function MissingPrice({ isLoading }: { isLoading: boolean }): ReactElement {
-  if (isLoading) {
+function MissingPrice(): ReactElement {
+  const isOnline = useIsOnline();
+  const nowMs = useNowMs(SECOND_MS);
+  const [shownAt] = useState(nowMs);
+  if (isOnline && nowMs - shownAt <= REQUEST_TIMEOUT_MS) {
     return (
       <View accessible aria-label="Loading price" style={styles.skeleton}>
         <Skeleton width={210} height={36} radius={10} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { RelatedHeadlines } from "@/components/news/RelatedHeadlines";
 import { TickerHoldingCard } from "@/components/portfolio/TickerHoldingCard";
 import { AppText } from "@/components/ui/AppText";
@@ -7,9 +8,14 @@ import { StackHeader } from "@/components/ui/StackHeader";
 import { DISCLAIMER } from "@/constants/copy";
 import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
 import { useQuoteSubscription } from "@/hooks/useQuote";
+import { useStores } from "@/hooks/useRuntime";
 import { useTicker } from "@/hooks/useTicker";
+import { getCandleEntry } from "@/stores/chart/chartStore";
+import { DayRangeCard } from "./DayRangeCard";
 import { PriceHeader } from "./PriceHeader";
 import { TickerActions } from "./TickerActions";
+import { TickerChart } from "./TickerChart";
+import { TickerNotFound } from "./TickerNotFound";
 import { WatchButton } from "./WatchButton";
 
 interface TickerScreenProps {
@@ -19,13 +25,21 @@ interface TickerScreenProps {
 export function TickerScreen({ tickerId }: TickerScreenProps): ReactElement {
   useQuoteSubscription([tickerId]);
   const ticker = useTicker(tickerId);
+  const isUnlisted = useStore(
+    useStores().chart,
+    (state) => getCandleEntry(state, { tickerId, interval: state.interval }).status === "notFound",
+  );
+  // A delisted ticker in the watchlist keeps its screen, from which it can be removed.
+  if (isUnlisted && !ticker) return <TickerNotFound symbol={getDisplaySymbol(tickerId)} />;
   return (
     <Screen>
       <StackHeader title={getDisplaySymbol(tickerId)}>
         {ticker && <WatchButton ticker={ticker} />}
       </StackHeader>
       <ScreenContent>
-        <PriceHeader tickerId={tickerId} ticker={ticker} isLoading />
+        <PriceHeader tickerId={tickerId} ticker={ticker} />
+        <TickerChart tickerId={tickerId} />
+        <DayRangeCard tickerId={tickerId} />
         {ticker && (
           <>
             <TickerHoldingCard ticker={ticker} />

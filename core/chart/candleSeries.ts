@@ -14,7 +14,7 @@ export interface CandleSeries {
   confirmedAt: number;
 }
 
-interface LoadContext {
+export interface LoadContext {
   interval: CandleInterval;
   nowMs: number;
 }
