@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { MANAGE_PATH } from "@/components/portfolio/portfolioRoutes";
 import { BackupSection } from "@/components/settings/BackupSection";
 import { PageIntro } from "@/components/settings/PageIntro";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -17,7 +18,7 @@ export default function BackupScreen(): ReactElement {
         <PageIntro
           icon="archive-outline"
           title="Keep your own copy"
-          message="Skerry's data isn't in your iCloud backup. Export a file before you change phones or delete the app."
+          message="An iCloud backup won't bring your data back. Export a file before you change phones or delete the app."
         />
         <BackupSection />
         <Section title="Spreadsheets">
@@ -26,7 +27,7 @@ export default function BackupScreen(): ReactElement {
               icon="table"
               title="Holdings as CSV"
               subtitle="Import or export your lots"
-              onPress={() => router.push("/portfolio/manage")}
+              onPress={() => router.push(MANAGE_PATH)}
             />
           </ListGroup>
         </Section>

@@ -12,7 +12,8 @@ interface PaywallHeroProps {
 }
 
 export function PaywallHero({ title, sentences }: PaywallHeroProps): ReactElement {
-  const [glowColor] = useAppTheme().gradient;
+  const { dark, gradient, colors } = useAppTheme();
+  const glowColor = dark ? gradient[0] : colors.inversePrimary;
   return (
     <View style={styles.hero}>
       <View aria-hidden style={styles.preview}>
@@ -43,9 +44,11 @@ export function PaywallHero({ title, sentences }: PaywallHeroProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: "center", gap: 6, paddingBottom: 4 },
+  hero: { flexGrow: 1, justifyContent: "center", gap: 6 },
   preview: {
-    height: 108,
+    flexGrow: 1,
+    minHeight: 72,
+    maxHeight: 140,
     marginHorizontal: -SCREEN_MARGIN,
     alignItems: "center",
     justifyContent: "center",

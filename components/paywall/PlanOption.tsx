@@ -82,7 +82,7 @@ export function PlanOptionSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: 68,
+    minHeight: 66,
     borderRadius: CARD_RADIUS,
     borderCurve: "continuous",
     borderWidth: 2,

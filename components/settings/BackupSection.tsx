@@ -17,19 +17,19 @@ export function BackupSection(): ReactElement {
   return (
     <Section
       title="Backup"
-      footnote="The file isn't encrypted, so keep it somewhere private. Pro and the Face ID lock are not part of it."
+      footnote="The file has your watchlist, holdings, alerts, feeds and settings, but not Pro or the Face ID lock. It isn't encrypted, so keep it somewhere private."
     >
       <ListGroup>
         <ListRow
           icon="tray-arrow-up"
           title="Export backup"
-          subtitle="Watchlist, holdings, alerts, feeds, settings"
+          subtitle="Your data and settings in one file"
           onPress={() => exportBackup(runtime)}
         />
         <ListRow
           icon="tray-arrow-down"
           title="Restore from backup"
-          subtitle="See what's in it before anything changes"
+          subtitle="Review it before anything changes"
           accessory={isBusy && <ActivityIndicator color={colors.primary} />}
           onPress={chooseFile}
         />

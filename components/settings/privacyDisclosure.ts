@@ -69,7 +69,7 @@ export const THIRD_PARTY_ITEMS: InfoItem[] = [
   {
     icon: "chart-line",
     title: "Coinbase and Yahoo Finance",
-    text: "They see your IP address and the symbols you watch, open or hold, but not which ones you hold. Yahoo Finance also sees what you type in Search.",
+    text: "They see your IP address and the symbols you watch, open or hold, never the amounts. Yahoo Finance also sees what you type in Search.",
   },
   {
     icon: "newspaper-variant-outline",
@@ -79,6 +79,6 @@ export const THIRD_PARTY_ITEMS: InfoItem[] = [
   {
     icon: "apple",
     title: "Apple",
-    text: "Apple delivers island updates and alerts, so their symbols, prices and headlines pass through its push service. It also handles your subscription. Skerry never sees your name or card.",
+    text: "Apple delivers island updates and alerts, so their symbols, prices and headlines pass through its push service. What your widgets show can be in your iCloud backup. Apple also handles your subscription: Skerry never sees your name or card.",
   },
 ];

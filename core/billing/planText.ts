@@ -83,6 +83,6 @@ export function buildPlanText(plan: Plan, plans: Plan[], locale: string): PlanTe
       ? `${formatMonthlyEquivalent(plan, locale)} a month, billed yearly`
       : `Billed ${frequency}`,
     buttonLabel: `Subscribe for ${billedPrice}`,
-    renewalTerms: `${billedPrice}, charged to your Apple Account. Renews automatically unless you cancel at least 24 hours before the period ends.`,
+    renewalTerms: `${billedPrice}. Renews automatically unless you cancel at least 24 hours before the period ends.`,
   };
 }

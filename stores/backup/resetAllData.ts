@@ -16,5 +16,4 @@ export async function resetAllData(runtime: Runtime): Promise<void> {
   }
   // Otherwise the next save would put the quotes of erased tickers back in the cache.
   stores.quotes.setState({ quotesById: {} });
-  stores.onboarding.setState({ isComplete: false });
 }
