@@ -69,6 +69,7 @@ test("names an empty, untitled feed after its site", () => {
 
 test.each([
   ["AT&amp;T&#8217;s\n   quarter", "AT&T’s quarter"],
+  ["Oil\u0007 falls\u0000", "Oil falls"],
   ["<![CDATA[<b>Oil</b> up<br>5&#37;]]>", "Oil up 5%"],
   ["&lt;em&gt;Gold&lt;/em&gt; &amp;amp; silver", "Gold & silver"],
   ["Yields &lt; 4% while Apple &lt;AAPL&gt; &gt; $300", "Yields < 4% while Apple <AAPL> > $300"],
