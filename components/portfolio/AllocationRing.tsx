@@ -25,18 +25,15 @@ function describeSlice({ tickerId, sharePct }: AllocationSlice): string {
 
 interface AllocationRingProps {
   slices: AllocationSlice[];
+  size?: number;
 }
 
-export function AllocationRing({ slices }: AllocationRingProps): ReactElement {
+export function AllocationRing({ slices, size = 2 * RADIUS }: AllocationRingProps): ReactElement {
   const { colors, seriesColors } = useAppTheme();
   const description = slices.map(describeSlice).join(", ") || "no prices";
   return (
     <View accessible role="img" aria-label={`Allocation: ${description}`}>
-      <Svg
-        width={2 * RADIUS}
-        height={2 * RADIUS}
-        viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
-      >
+      <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
         {slices.length === 0 && (
           <Circle
             r={RADIUS - THICKNESS / 2}
@@ -45,12 +42,8 @@ export function AllocationRing({ slices }: AllocationRingProps): ReactElement {
             strokeWidth={THICKNESS}
           />
         )}
-        {layOutSlices(slices).map((slice, index) => (
-          <Path
-            key={slice.data.tickerId ?? "others"}
-            d={buildArcPath(slice) ?? ""}
-            fill={seriesColors[index]}
-          />
+        {layOutSlices(slices).map((slice) => (
+          <Path key={slice.index} d={buildArcPath(slice) ?? ""} fill={seriesColors[slice.index]} />
         ))}
       </Svg>
     </View>

@@ -59,7 +59,12 @@ export function DateField({ label, date, onChange }: DateFieldProps): ReactEleme
         )}
       </View>
       {isOpen && (
-        <DatePicker date={date} maxDate={today} accentColor={colors.primary} onChange={onChange} />
+        <DatePicker
+          date={date || today}
+          maxDate={today}
+          accentColor={colors.primary}
+          onChange={onChange}
+        />
       )}
     </View>
   );

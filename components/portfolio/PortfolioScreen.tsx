@@ -1,18 +1,17 @@
 import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { Button } from "@/components/ui/Button";
 import { CircleButton } from "@/components/ui/CircleButton";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { Screen, ScreenContent } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { useHoldingsVisibility } from "@/hooks/useHoldingsLock";
 import { useHoldings, useIsAwaitingPrices } from "@/hooks/usePortfolio";
 import { useQuoteSubscription } from "@/hooks/useQuote";
 import { AddHoldingSheet } from "./AddHoldingSheet";
+import { EmptyPortfolio } from "./EmptyPortfolio";
 import { HideBalancesButton } from "./HideBalancesButton";
 import { HoldingsGate } from "./HoldingsGate";
 import { PositionList } from "./PositionList";
-import { IMPORT_PATH, MANAGE_PATH } from "./portfolioRoutes";
+import { MANAGE_PATH } from "./portfolioRoutes";
 
 export function PortfolioScreen(): ReactElement {
   const router = useRouter();
@@ -40,20 +39,7 @@ export function PortfolioScreen(): ReactElement {
         {hasHoldings ? (
           <PositionList holdings={holdings} isAwaitingPrices={isAwaitingPrices} />
         ) : (
-          <ScreenContent>
-            <EmptyState
-              icon="chart-donut"
-              title="No holdings yet"
-              message="Add what you own to see its value, profit and loss. Holdings stay on this phone and are never uploaded."
-            >
-              <Button icon="plus" label="Add holding" onPress={() => setIsAdding(true)} />
-              <Button
-                mode="text"
-                label="Import from CSV"
-                onPress={() => router.navigate(IMPORT_PATH)}
-              />
-            </EmptyState>
-          </ScreenContent>
+          <EmptyPortfolio onAdd={() => setIsAdding(true)} />
         )}
       </HoldingsGate>
       {isAdding && <AddHoldingSheet onClose={() => setIsAdding(false)} />}

@@ -42,7 +42,7 @@ export const PositionRow = memo(function PositionRow({
       <AppText variant="title" tone={isStale ? "muted" : "default"} isNumeric>
         {formatter.formatMoney(figures?.value)}
       </AppText>
-      <AppText variant="secondary" tone="muted">
+      <AppText variant="secondary" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
         {figures ? isToday && "Today " : "No price"}
         {figures && (
           <ProfitText currency={currency} figures={figures} isStale={isStale} isToday={isToday} />

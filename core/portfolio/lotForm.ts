@@ -34,7 +34,7 @@ export function parseAmount(
 ): { decimal?: string; error?: string } {
   const normalized = normalizeDecimal(text, getDecimalSeparator(locale));
   if (normalized === null) {
-    return { error: `Enter a number, such as ${formatAmountInput("12.5", locale)}` };
+    return { error: `Enter a number like ${formatAmountInput("12.5", locale)}` };
   }
   const decimal = Big(normalized).toFixed();
   const error = getFieldError(field, decimal);

@@ -1,11 +1,13 @@
 import { getDecimalSeparator } from "../format/decimalSeparator";
 import {
+  COLUMNS,
   type Column,
   findColumnIndexes,
   findCostIndexes,
   getHeaderUnit,
   normalizeHeader,
 } from "./csv/columns";
+import { parseCostUnit } from "./csv/costUnit";
 import { createConventionReader } from "./csv/createConventionReader";
 import { createDateCellReader } from "./csv/dateCell";
 import {
@@ -53,20 +55,22 @@ function selectCostColumn(
 
 function createCellSelector({ headers }: Table, costIndex: number): (row: TableRow) => RowCells {
   const headerKeys = headers.map(normalizeHeader);
-  const findIndex = (column: Column): number => findColumnIndexes(headerKeys, column)[0] ?? -1;
-  const indexEntries = Object.entries({
-    symbol: findIndex("symbol"),
-    quantity: findIndex("quantity"),
-    cost: costIndex,
-    date: findIndex("date"),
-    note: findIndex("note"),
-    currency: findIndex("currency"),
-    type: findIndex("type"),
-    action: findIndex("action"),
-  } satisfies Record<Column, number>);
+  const indexByColumn = new Map(
+    COLUMNS.map((column) => [column, findColumnIndexes(headerKeys, column)[0]]),
+  );
   return ({ line, cells }) => {
-    const entries = indexEntries.map(([column, index]) => [column, cells[index] ?? ""]);
-    return { ...Object.fromEntries(entries), line };
+    const getCell = (column: Column): string => cells[indexByColumn.get(column) ?? -1] ?? "";
+    return {
+      line,
+      symbol: getCell("symbol"),
+      quantity: getCell("quantity"),
+      cost: cells[costIndex] ?? "",
+      date: getCell("date"),
+      note: getCell("note"),
+      currency: getCell("currency"),
+      type: getCell("type"),
+      action: getCell("action"),
+    };
   };
 }
 
@@ -139,7 +143,7 @@ export function parseHoldingsCsv(
     else if (!TOTAL_ROW_PATTERN.test(cells.symbol)) intactRows.push(cells);
   }
 
-  const headerUnit = getHeaderUnit(table.headers[costIndex] ?? "");
+  const headerUnit = parseCostUnit(getHeaderUnit(table.headers[costIndex] ?? ""));
   const context = { ...createRowContext(intactRows, table, locale, answers), headerUnit };
   const rows: HoldingRow[] = [];
   for (const cells of intactRows) {

@@ -37,7 +37,7 @@ describe("AddHoldingSheet", () => {
     await typeText("Quantity", "1");
     await typeText("Cost per unit", "1,2,3");
     await pressButton("Save");
-    expect(screen.getByText("Enter a number, such as 12,5")).toBeOnTheScreen();
+    expect(screen.getByText("Enter a number like 12,5")).toBeOnTheScreen();
     expect(getLots()).toHaveLength(1);
   });
 

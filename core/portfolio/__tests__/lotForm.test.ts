@@ -14,8 +14,8 @@ test.each([
 });
 
 test.each([
-  ["costPerUnit", "1,2,3", "Enter a number, such as 12,5"],
-  ["costPerUnit", "", "Enter a number, such as 12,5"],
+  ["costPerUnit", "1,2,3", "Enter a number like 12,5"],
+  ["costPerUnit", "", "Enter a number like 12,5"],
   ["costPerUnit", "-1", "Cost can't be negative"],
   ["quantity", "0,00", "Quantity must be more than 0"],
   ["quantity", "1".repeat(16), "Quantity has too many digits"],

@@ -32,6 +32,7 @@ const NAMES_BY_COLUMN = {
 
 export type Column = keyof typeof NAMES_BY_COLUMN;
 
+export const COLUMNS = Object.keys(NAMES_BY_COLUMN) as Column[];
 export const REQUIRED_COLUMNS: Column[] = ["symbol", "quantity", "cost"];
 
 /** Beside another candidate, "cost" can be a total and "price" can be today's price. */

@@ -45,6 +45,7 @@ export const UNIT_NAMES_BY_CURRENCY: Partial<Record<string, { minor: string; maj
 
 /** Returns undefined if `text` is not a currency sign or code. */
 export function parseCostUnit(text: string): CostUnit | undefined {
+  if (text === "") return undefined;
   const sign = text.toUpperCase().replace(/\.$/, "");
   const currencies = CURRENCIES_BY_SIGN.get(sign);
   if (currencies) return { currencies, exponent: 0 };

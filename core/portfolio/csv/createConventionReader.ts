@@ -1,13 +1,17 @@
 import { type ImportAnswers, type ImportQuestion, quoteCell, Rejection } from "./importIssue";
 
-/** The value of a cell under each convention, such as "day first", that can read it. */
-export type Readings = Partial<Record<string, string>>;
+/** The value of a cell under one convention, such as "day first". */
+export interface Reading {
+  convention: string;
+  value: string;
+}
 
 interface ConventionReaderOptions {
   questionId: string;
   /** Every cell of the file that follows the convention. */
   cells: string[];
-  getReadings: (cell: string) => Readings;
+  /** Returns a reading for each convention that can read `cell`. */
+  getReadings: (cell: string) => Reading[];
   formatValue: (value: string) => string;
   answers: ImportAnswers;
   /** Applies if the cells are consistent with it and with another convention. */
@@ -22,11 +26,13 @@ export interface ConventionReader {
 }
 
 /** Returns the conventions that can read every readable cell. */
-function findCommonConventions(allReadings: Readings[]): string[] {
-  const readableCells = allReadings.filter((readings) => Object.keys(readings).length > 0);
-  return Object.keys(readableCells[0] ?? {}).filter((convention) =>
-    readableCells.every((readings) => readings[convention] !== undefined),
-  );
+function findCommonConventions(allReadings: Reading[][]): string[] {
+  const readableCells = allReadings.filter((readings) => readings.length > 0);
+  return (readableCells[0] ?? [])
+    .map(({ convention }) => convention)
+    .filter((convention) =>
+      readableCells.every((readings) => readings.some((other) => other.convention === convention)),
+    );
 }
 
 /**
@@ -40,37 +46,37 @@ export function createConventionReader(options: ConventionReaderOptions): Conven
   const candidates =
     defaultConvention && common.includes(defaultConvention) ? [defaultConvention] : common;
 
-  /** Returns one option for each distinct value that `cell` can have. */
-  function getOptions(cell: string): { convention: string; value: string }[] {
-    return Object.entries(readingsByCell.get(cell) ?? {})
-      .filter(([convention]) => candidates.length === 0 || candidates.includes(convention))
-      .flatMap(([convention, value]) => (value === undefined ? [] : { convention, value }))
+  /** Returns one reading for each distinct value that `cell` can have in this file. */
+  function getPossibleReadings(cell: string): Reading[] {
+    return (readingsByCell.get(cell) ?? [])
+      .filter(({ convention }) => candidates.length === 0 || candidates.includes(convention))
       .filter(({ value }, index, all) => all.findIndex((other) => other.value === value) === index);
   }
 
-  const ambiguousCell = [...readingsByCell.keys()].find((cell) => getOptions(cell).length > 1);
+  function buildQuestion(): ImportQuestion | undefined {
+    const cell = [...readingsByCell.keys()].find((text) => getPossibleReadings(text).length > 1);
+    if (cell === undefined) return undefined;
+    return {
+      id: questionId,
+      kind: "format",
+      prompt: `What does ${quoteCell(cell)} mean?`,
+      options: getPossibleReadings(cell).map(({ convention, value }) => ({
+        value: convention,
+        label: formatValue(value),
+      })),
+    };
+  }
 
   return {
-    question:
-      ambiguousCell === undefined
-        ? undefined
-        : {
-            id: questionId,
-            kind: "format",
-            prompt: `What does ${quoteCell(ambiguousCell)} mean?`,
-            options: getOptions(ambiguousCell).map(({ convention, value }) => ({
-              value: convention,
-              label: formatValue(value),
-            })),
-          },
+    question: buildQuestion(),
 
     readCell(cell) {
-      const cellOptions = getOptions(cell);
-      if (cellOptions.length <= 1) return cellOptions[0]?.value ?? null;
+      const readings = getPossibleReadings(cell);
+      if (readings.length <= 1) return readings[0]?.value ?? null;
       const answer = answers[questionId];
-      const answeredValue = answer && readingsByCell.get(cell)?.[answer];
-      if (answeredValue) return answeredValue;
-      const meanings = cellOptions.map(({ value }) => formatValue(value)).join(" or ");
+      const answered = readingsByCell.get(cell)?.find(({ convention }) => convention === answer);
+      if (answered) return answered.value;
+      const meanings = readings.map(({ value }) => formatValue(value)).join(" or ");
       const message = `${quoteCell(cell)} is ambiguous: it could mean ${meanings}`;
       return new Rejection(message, answer ? undefined : questionId);
     },

@@ -1,5 +1,5 @@
 import { DAY_MS } from "../../time/clock";
-import type { Readings } from "./createConventionReader";
+import type { Reading } from "./createConventionReader";
 
 const MAX_CELL_LENGTH = 60;
 const TIME_PATTERN = /(?:t|,?\s+(?:at\s+)?)\d{1,2}:\d{2}.*$/;
@@ -7,6 +7,7 @@ const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 /** Day 0 of the serial numbers that spreadsheets store dates as. */
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
+type DatesByOrder = Partial<Record<"dmy" | "mdy" | "ymd", string>>;
 type Parts = [year: string, month: string, day: string];
 
 /** Returns YYYY-MM-DD, or undefined if the calendar has no such day. */
@@ -29,7 +30,7 @@ function getMonthNames(locale: string): string[] {
 }
 
 /** Returns a function that reads a date cell in every order that fits it. */
-export function createDateCellReader(locale: string): (cell: string) => Readings {
+export function createDateCellReader(locale: string): (cell: string) => Reading[] {
   const monthNameLists = [getMonthNames("en-US"), getMonthNames(locale)];
   const isYearFirstLocale = new Intl.DateTimeFormat(locale)
     .format(Date.UTC(2000, 5, 15))
@@ -52,8 +53,8 @@ export function createDateCellReader(locale: string): (cell: string) => Readings
     return middleMonth ? [third, middleMonth, first] : undefined;
   }
 
-  function getDatesByOrder(text: string): Readings {
-    const inEveryOrder = (date?: string): Readings => ({ dmy: date, mdy: date, ymd: date });
+  function getDatesByOrder(text: string): DatesByOrder {
+    const inEveryOrder = (date?: string): DatesByOrder => ({ dmy: date, mdy: date, ymd: date });
     if (/^\d{5}$/.test(text)) {
       const timeMs = SERIAL_EPOCH_MS + Number(text) * DAY_MS;
       return inEveryOrder(new Date(timeMs).toISOString().slice(0, 10));
@@ -75,8 +76,10 @@ export function createDateCellReader(locale: string): (cell: string) => Readings
   }
 
   return (cell) => {
-    if (cell.length > MAX_CELL_LENGTH) return {};
+    if (cell.length > MAX_CELL_LENGTH) return [];
     const text = cell.toLowerCase().replace(TIME_PATTERN, "").replace(WEEKDAY_PATTERN, "");
-    return Object.fromEntries(Object.entries(getDatesByOrder(text)).filter(([, date]) => date));
+    return Object.entries(getDatesByOrder(text)).flatMap(([convention, value]) =>
+      value ? { convention, value } : [],
+    );
   };
 }

@@ -1,7 +1,7 @@
 import type { TickerKind } from "../../prices/ticker";
 import { getFieldError, type LotFields } from "../holding";
 import type { Column } from "./columns";
-import { convertToMajorUnit, parseCostUnit } from "./costUnit";
+import { type CostUnit, convertToMajorUnit, parseCostUnit } from "./costUnit";
 import type { ConventionReader } from "./createConventionReader";
 import { unescapeFormula } from "./formulaEscape";
 import { quoteCell, Rejection } from "./importIssue";
@@ -23,7 +23,7 @@ export interface RowContext {
   numberReader: ConventionReader;
   dateReader: ConventionReader;
   /** The unit in the header of the cost column. */
-  headerUnit: string;
+  headerUnit: CostUnit | undefined;
 }
 
 const KIND_PATTERNS: [TickerKind, RegExp][] = [
@@ -54,15 +54,15 @@ function readCost(
 ): Pick<HoldingRow, "costPerUnit" | "currencies"> | Rejection {
   if (!cells.cost) return new Rejection("Cost is missing. Enter 0 if there was none");
   const { number, unit: sign } = splitNumberCell(cells.cost);
-  const cost = sign && !parseCostUnit(sign) ? null : context.numberReader.readCell(number);
+  const signUnit = parseCostUnit(sign);
+  const columnUnit = parseCostUnit(cells.currency);
+  const cost = sign && !signUnit ? null : context.numberReader.readCell(number);
   if (cost === null) return new Rejection(`Cost ${quoteCell(cells.cost)} is not a number`);
   if (cost instanceof Rejection) return cost;
-  if (cells.currency && !parseCostUnit(cells.currency)) {
+  if (cells.currency && !columnUnit) {
     return new Rejection(`Currency ${quoteCell(cells.currency)} is not a currency code`);
   }
-  const units = [sign, context.headerUnit, cells.currency].flatMap(
-    (text) => parseCostUnit(text) ?? [],
-  );
+  const units = [signUnit, context.headerUnit, columnUnit].filter((unit) => unit !== undefined);
   const [nearestUnit] = units;
   if (!nearestUnit) return { costPerUnit: cost };
   const currencies = nearestUnit.currencies.filter((currency) =>
@@ -79,7 +79,7 @@ function readDate(cell: string, context: RowContext): string | Rejection | undef
 }
 
 export function readRow(cells: RowCells, context: RowContext): HoldingRow | Rejection {
-  if (Object.values(cells).join().includes("\uFFFD")) {
+  if ((cells.symbol + cells.cost + cells.date + cells.note).includes("\uFFFD")) {
     return new Rejection("A character is unreadable. Save the file as CSV UTF-8");
   }
   const symbol = cells.symbol.toUpperCase().replace(/^['$]/, "");

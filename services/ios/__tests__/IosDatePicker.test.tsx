@@ -1,5 +1,5 @@
-import { render } from "@testing-library/react-native";
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { render } from "@testing-library/react-native";
 import { IosDatePicker } from "../IosDatePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
