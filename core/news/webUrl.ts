@@ -2,10 +2,10 @@ const MAX_URL_LENGTH = 2048;
 
 /** Resolves `text` against `baseUrl`. Returns null unless the result is an http or https URL. */
 export function parseWebUrl(text: string, baseUrl?: string): URL | null {
-  if (text.length > MAX_URL_LENGTH) return null;
   try {
     const url = new URL(text, baseUrl);
-    return url.protocol === "http:" || url.protocol === "https:" ? url : null;
+    const isWebUrl = url.protocol === "http:" || url.protocol === "https:";
+    return isWebUrl && url.href.length <= MAX_URL_LENGTH ? url : null;
   } catch {
     return null;
   }

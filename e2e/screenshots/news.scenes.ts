@@ -95,3 +95,23 @@ scene("feeds", async ({ preview, capture }) => {
   await expect(preview.getText("Feed added")).toBeHidden();
   await capture("feeds");
 });
+
+scene("long names", async ({ preview, capture }) => {
+  const title = "The International Journal of Patient Long-Term Value Investing";
+  const url = getFakeFeedUrl(FEEDS_URL, "patient-investor");
+  await preview.sendControl("feeds/breaking", {
+    outletId: "patient-investor",
+    title:
+      "Bitcoin, Ethereum, Apple and gold all end a turbulent week close to where they began it, and nobody agrees on why",
+  });
+  await preview.openApp({
+    path: "/news",
+    tickerIds: ["crypto:BTC", "crypto:ETH", "mkt:AAPL", "mkt:GC=F"],
+    stores: { feeds: { feeds: [{ id: "journal", title, url, builtIn: false, enabled: true }] } },
+  });
+  await expect(getStory(preview, "turbulent week")).toContainText(/AAPL.*%/);
+  await capture("news-long-names");
+
+  await preview.getButton("Manage feeds").click();
+  await capture("feeds-long-names");
+});

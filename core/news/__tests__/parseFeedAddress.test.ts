@@ -27,6 +27,10 @@ test.each([
   expect(parseFeedAddress(text)).toEqual([]);
 });
 
+test("rejects an address that is too long once percent-encoded", () => {
+  expect(parseFeedAddress(`wire.test/${"é".repeat(1000)}`)).toEqual([]);
+});
+
 test("leaves its own results unchanged", () => {
   fc.assert(
     fc.property(fc.oneof(webUrls, fc.domain(), fc.string()), (text) => {
