@@ -31,6 +31,11 @@ scene("live activity", async ({ preview, capture, modelId }) => {
 
   await preview.showScreen("Lock Screen");
   await capture("activity-lock-screen");
+  await preview.pressControl("Publish breaking news");
+  await preview.advanceClock(MINUTE_MS);
+  await expect(banner).toContainText("Breaking");
+  await capture("activity-takeover");
+
   await preview.setFault("coinbase", "offline");
   await preview.advanceClock(MINUTE_MS);
   await expect(banner).toContainText(/(ETH|SHIB)[^%]*\d\d:\d\d/);
