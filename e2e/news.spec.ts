@@ -1,4 +1,4 @@
-import { getArticlePath } from "@/core/deepLinks";
+import { getArticlePath, getTickerPath } from "@/core/deepLinks";
 import { DAY_MS } from "@/core/time/clock";
 import { getFakeFeedUrl, NON_FEED_PATH } from "@/dev/server/feeds/fakeFeeds";
 import { expect, test } from "./support/fixtures";
@@ -81,6 +81,11 @@ test("My tickers shows only stories about the watchlist", async ({ preview }) =>
   await preview.openApp({ path: "/news", tickerIds: ["mkt:AAPL"] });
   await selectFilter(preview, "My tickers");
   await expect(getStory(preview, /./)).toHaveText([/Apple suppliers/, /AAPL’s next big product/]);
+});
+
+test("Ticker Detail lists the headlines that mention its ticker", async ({ preview }) => {
+  await preview.openApp({ path: getTickerPath("crypto:ETH"), tickerIds: ["crypto:ETH"] });
+  await expect(getStory(preview, /./)).toHaveText([/Ethereum fees drop/]);
 });
 
 test("a refresh says so when no feed is due", async ({ preview }) => {

@@ -18,7 +18,7 @@ export function TickerTag({ tickerId }: TickerTagProps): ReactElement {
   const locale = useLocale();
   const quote = useQuote(tickerId);
   return (
-    <View style={[styles.tag, { backgroundColor: colors.background }]}>
+    <View style={[styles.tag, { backgroundColor: colors.surfaceVariant }]}>
       <AppText variant="label" tone="muted" style={styles.text}>
         {getDisplaySymbol(tickerId)}
       </AppText>

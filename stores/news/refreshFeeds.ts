@@ -50,6 +50,7 @@ export async function refreshFeeds(
     ),
   );
 
-  if (dueFeeds.length === 0) return "upToDate";
-  return enabledFeeds.every(hasFailed) ? "failed" : "refreshed";
+  if (dueFeeds.some((feed) => !hasFailed(feed))) return "refreshed";
+  // While any feed works, the failure of another is reported on its row only.
+  return dueFeeds.length > 0 && enabledFeeds.every(hasFailed) ? "failed" : "upToDate";
 }

@@ -80,6 +80,12 @@ test("retries a failed feed at once only on request", async () => {
   expect(stub.requestedUrls).toHaveLength(2);
 });
 
+test("is up to date when only a failing feed was due", async () => {
+  runtime.services.builtInFeeds = [WIRE, { id: "down", title: "Down", url: "https://down.test/" }];
+  await refreshFeeds(runtime);
+  expect(await refreshFeeds(runtime, { retriesFailedFeeds: true })).toBe("upToDate");
+});
+
 test("has the stored items after an offline relaunch", async () => {
   await refreshFeeds(runtime);
   await runtime.persistence.flushWrites();
