@@ -1,15 +1,12 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { useStore } from "zustand";
-import { getPhoneModel } from "@/dev/phone/phoneModels";
 import type { SimulatedPhone } from "@/dev/phone/simulatedPhone";
 import { type DisplayedActivity, evaluateActivity, MAX_BANNER_SIZE } from "./layOutActivity";
 import { BoxView } from "./swiftui/BoxView";
 import { layOutTree } from "./swiftui/layOutTree";
 import { findModifier, type LayoutNode } from "./swiftui/layoutNode";
+import { useBannerWidth } from "./useBannerWidth";
 import { useClockTime } from "./useClockValue";
-
-const SCREEN_MARGIN = 11;
 
 interface ActivityBannerProps {
   phone: SimulatedPhone;
@@ -20,12 +17,8 @@ interface ActivityBannerProps {
 export function ActivityBanner({ phone, activity }: ActivityBannerProps): ReactElement {
   const nowMs = useClockTime(phone.clock);
   const banner = evaluateActivity(activity).banner as LayoutNode;
-  const screenWidth = useStore(phone.state, (state) => getPhoneModel(state.modelId).width);
-  const box = layOutTree(
-    banner,
-    { ...MAX_BANNER_SIZE, width: screenWidth - 2 * SCREEN_MARGIN },
-    nowMs,
-  );
+  const width = useBannerWidth(phone);
+  const box = layOutTree(banner, { ...MAX_BANNER_SIZE, width }, nowMs);
   const backgroundColor = findModifier(banner, "activityBackgroundTint")?.color;
   return (
     <Pressable

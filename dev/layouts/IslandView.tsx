@@ -9,6 +9,7 @@ import {
   layOutExpandedIsland,
 } from "./layOutActivity";
 import { BoxView } from "./swiftui/BoxView";
+import { useBannerWidth } from "./useBannerWidth";
 import { useClockTime } from "./useClockValue";
 
 const EXPANSION_DURATION_MS = 8000;
@@ -22,6 +23,7 @@ interface IslandViewProps {
 /** The Dynamic Island at its real size. Its parent centers it at the top of the screen. */
 export function IslandView({ phone, activity }: IslandViewProps): ReactElement {
   const nowMs = useClockTime(phone.clock);
+  const expandedWidth = useBannerWidth(phone);
   const [isExpandedByUser, setIsExpandedByUser] = useState(false);
 
   useEffect(() => {
@@ -39,9 +41,10 @@ export function IslandView({ phone, activity }: IslandViewProps): ReactElement {
   }
 
   const regions = evaluateActivity(activity);
-  const layOutIsland =
-    activity.isExpanded || isExpandedByUser ? layOutExpandedIsland : layOutCompactIsland;
-  const box = layOutIsland(regions, nowMs);
+  const box =
+    activity.isExpanded || isExpandedByUser
+      ? layOutExpandedIsland(regions, nowMs, expandedWidth)
+      : layOutCompactIsland(regions, nowMs);
   const openUrl = (url: string): void => {
     setIsExpandedByUser(false);
     phone.openApp(url);

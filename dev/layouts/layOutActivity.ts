@@ -63,9 +63,13 @@ export function layOutCompactIsland(regions: ActivityRegions, nowMs: number): Bo
   return { width: COMPACT_WIDTH, height, children: [row] };
 }
 
-export function layOutExpandedIsland(regions: ActivityRegions, nowMs: number): Box {
+export function layOutExpandedIsland(
+  regions: ActivityRegions,
+  nowMs: number,
+  islandWidth = MAX_BANNER_SIZE.width,
+): Box {
   const { horizontal, top, bottom } = EXPANDED_MARGIN;
-  const width = MAX_BANNER_SIZE.width - 2 * horizontal;
+  const width = islandWidth - 2 * horizontal;
   const sideSize = { width: (width - CUTOUT_SIZE.width) / 2, height: CUTOUT_SIZE.height - top };
   const row = layOutRow(
     layOutRegion(regions.expandedLeading, { ...sideSize, height: CUTOUT_SIZE.height }, nowMs),
@@ -80,7 +84,7 @@ export function layOutExpandedIsland(regions: ActivityRegions, nowMs: number): B
     nowMs,
   );
   return {
-    width: MAX_BANNER_SIZE.width,
+    width: islandWidth,
     height: Math.max(MIN_EXPANDED_HEIGHT, bodyTop + body.height + bottom),
     children: [row, { ...body, x: horizontal, y: bodyTop }],
   };
