@@ -8,8 +8,8 @@ export type CheckoutStatus = "idle" | "purchasing" | "restoring" | CheckoutOutco
 export interface Checkout {
   status: CheckoutStatus;
   isBusy: boolean;
-  startPurchase(planId: PlanId): Promise<void>;
-  startRestore(): Promise<void>;
+  startPurchase(planId: PlanId): void;
+  startRestore(): void;
 }
 
 export function useCheckout(): Checkout {
@@ -19,14 +19,14 @@ export function useCheckout(): Checkout {
     status,
     isBusy: status === "purchasing" || status === "restoring",
 
-    async startPurchase(planId) {
+    startPurchase(planId) {
       setStatus("purchasing");
-      setStatus(await purchasePlan(runtime, planId));
+      purchasePlan(runtime, planId).then(setStatus);
     },
 
-    async startRestore() {
+    startRestore() {
       setStatus("restoring");
-      setStatus(await restorePurchases(runtime));
+      restorePurchases(runtime).then(setStatus);
     },
   };
 }
