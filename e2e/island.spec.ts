@@ -1,6 +1,11 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { expect, test } from "./support/fixtures";
-import { fetchRelayIslandState, getLockScreenActivity, startIsland } from "./support/island";
+import {
+  advanceToNextNoon,
+  fetchRelayIslandState,
+  getLockScreenActivity,
+  startIsland,
+} from "./support/island";
 
 const BTC = ["crypto:BTC"];
 const PRICE = /\d{2},\d{3}/;
@@ -77,6 +82,7 @@ test("acceptance check 5: with the app closed, the bar empties and then iOS dims
 test("acceptance check 6: the island ends at the free limit, and the Paywall shows once", async ({
   preview,
 }) => {
+  await advanceToNextNoon(preview);
   await preview.openApp({ tickerIds: BTC });
   await preview.pressControl("Free time: 10 s");
   await expect(preview.getText(/0:10 free left today/)).toBeVisible();
@@ -97,6 +103,7 @@ test("acceptance check 6: the island ends at the free limit, and the Paywall sho
 });
 
 test("acceptance check 7: five minutes are available again after midnight", async ({ preview }) => {
+  await advanceToNextNoon(preview);
   await preview.openApp({ tickerIds: BTC });
   await preview.pressControl("Free time: None");
   await preview.getButton("Start Island").click();
@@ -111,6 +118,7 @@ test("acceptance check 7: five minutes are available again after midnight", asyn
 test("an island dismissed after 60 s restarts an hour later with about 4 minutes left", async ({
   preview,
 }) => {
+  await advanceToNextNoon(preview);
   await preview.openApp({ tickerIds: BTC });
   const firstRegistration = await startIsland(preview);
   await preview.showScreen("Lock Screen");

@@ -37,7 +37,7 @@ const DISPLAY_BY_PHASE: Record<IslandPhase, PhaseDisplay> = {
   limitReached: {
     title: "Free time is up",
     tone: "muted",
-    note: "You get 5 more minutes at midnight. Pro has no limit.",
+    note: "5 more minutes at midnight. Pro has no limit.",
   },
   disabled: {
     title: "Live Activities are off",

@@ -1,7 +1,16 @@
 import { expect, type Locator } from "@playwright/test";
 import type { IslandState, Registration } from "@/core/island/registration";
+import { DAY_MS, HOUR_MS } from "@/core/time/clock";
 import { GATEWAY_URL } from "./addresses";
 import type { Preview } from "./preview";
+
+const NEW_YORK_NOON_UTC_MS = 17 * HOUR_MS;
+
+/** Keeps a test clear of local midnight, which resets the free time. */
+export async function advanceToNextNoon(preview: Preview): Promise<void> {
+  const sinceNoonMs = ((await preview.getNowMs()) - NEW_YORK_NOON_UTC_MS) % DAY_MS;
+  await preview.advanceClock(DAY_MS - sinceNoonMs);
+}
 
 /** Starts the island from the Watchlist, and returns the registration that the relay accepted. */
 export async function startIsland(
