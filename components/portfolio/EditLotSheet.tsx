@@ -5,7 +5,6 @@ import type { Lot } from "@/core/portfolio/holding";
 import { buildLotForm, parseLotForm } from "@/core/portfolio/lotForm";
 import type { Ticker } from "@/core/prices/ticker";
 import { useLocale, useRuntime } from "@/hooks/useRuntime";
-import { deleteLots } from "@/stores/portfolio/lotActions";
 import { FieldPair } from "./FieldPair";
 import { HoldingsSheet } from "./HoldingsSheet";
 import { LotFormFields } from "./LotFormFields";
@@ -14,10 +13,11 @@ import { LotTickerHeader } from "./LotTickerHeader";
 interface EditLotSheetProps {
   ticker: Ticker;
   lot: Lot;
+  onDelete: () => void;
   onClose: () => void;
 }
 
-export function EditLotSheet({ ticker, lot, onClose }: EditLotSheetProps): ReactElement {
+export function EditLotSheet({ ticker, lot, onDelete, onClose }: EditLotSheetProps): ReactElement {
   const runtime = useRuntime();
   const locale = useLocale();
   const savedForm = buildLotForm(lot, locale);
@@ -32,18 +32,13 @@ export function EditLotSheet({ ticker, lot, onClose }: EditLotSheetProps): React
     onClose();
   }
 
-  function deleteLot(): void {
-    deleteLots(runtime, { ticker, lots: [lot] });
-    onClose();
-  }
-
   return (
     <HoldingsSheet
       title="Edit lot"
       hasUnsavedChanges={!shallow(form, savedForm)}
       footer={
         <FieldPair>
-          <Button mode="destructive" label="Delete lot" onPress={deleteLot} />
+          <Button mode="destructive" label="Delete lot" onPress={onDelete} />
           <Button label="Save" onPress={saveLot} />
         </FieldPair>
       }

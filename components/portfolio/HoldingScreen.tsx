@@ -6,12 +6,14 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen, ScreenContent } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { getTickerPath } from "@/core/deepLinks";
-import type { Lot } from "@/core/portfolio/holding";
+import type { Holding, Lot } from "@/core/portfolio/holding";
 import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useHoldingsVisibility } from "@/hooks/useHoldingsLock";
 import { useHolding } from "@/hooks/usePortfolio";
 import { useQuoteSubscription } from "@/hooks/useQuote";
+import { useRuntime } from "@/hooks/useRuntime";
+import { deleteLots } from "@/stores/portfolio/lotActions";
 import { AddHoldingSheet } from "./AddHoldingSheet";
 import { EditLotSheet } from "./EditLotSheet";
 import { HideBalancesButton } from "./HideBalancesButton";
@@ -27,6 +29,7 @@ interface HoldingScreenProps {
 
 export function HoldingScreen({ tickerId }: HoldingScreenProps): ReactElement {
   const router = useRouter();
+  const runtime = useRuntime();
   const goBack = useGoBack();
   const holding = useHolding(tickerId);
   const isVisible = useHoldingsVisibility() === "visible";
@@ -34,6 +37,12 @@ export function HoldingScreen({ tickerId }: HoldingScreenProps): ReactElement {
   useQuoteSubscription(holding ? [tickerId] : []);
   const symbol = getDisplaySymbol(tickerId);
   const closeSheet = (): void => setSheet(null);
+
+  function deleteHeldLots(held: Holding, lots: Lot[]): void {
+    closeSheet();
+    deleteLots(runtime, { ticker: held.ticker, lots });
+    if (lots.length === held.lots.length) goBack();
+  }
 
   return (
     <Screen>
@@ -56,6 +65,7 @@ export function HoldingScreen({ tickerId }: HoldingScreenProps): ReactElement {
             onAdd={() => setSheet({ name: "add" })}
             onSplit={() => setSheet({ name: "split" })}
             onEdit={(lot) => setSheet({ name: "edit", lot })}
+            onDelete={() => deleteHeldLots(holding, holding.lots)}
           />
         ) : (
           <ScreenContent>
@@ -74,7 +84,12 @@ export function HoldingScreen({ tickerId }: HoldingScreenProps): ReactElement {
       )}
       {holding && sheet?.name === "split" && <SplitSheet holding={holding} onClose={closeSheet} />}
       {holding && sheet?.name === "edit" && (
-        <EditLotSheet ticker={holding.ticker} lot={sheet.lot} onClose={closeSheet} />
+        <EditLotSheet
+          ticker={holding.ticker}
+          lot={sheet.lot}
+          onDelete={() => deleteHeldLots(holding, [sheet.lot])}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

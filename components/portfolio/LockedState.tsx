@@ -11,7 +11,7 @@ export function LockedState(): ReactElement {
     <EmptyState
       icon="lock-outline"
       title="Holdings are locked"
-      message="They lock again whenever you leave Skerry."
+      message="They lock when you leave Skerry."
     >
       <Button
         label={`Unlock with ${useAuthenticationName()}`}

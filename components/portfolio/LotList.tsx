@@ -8,8 +8,7 @@ import { formatCount } from "@/core/portfolio/formatFigures";
 import { type Holding, type Lot, sortLotsByDate } from "@/core/portfolio/holding";
 import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
 import { useHoldingsVisibility } from "@/hooks/useHoldingsLock";
-import { useLocale, useRuntime } from "@/hooks/useRuntime";
-import { deleteLots } from "@/stores/portfolio/lotActions";
+import { useLocale } from "@/hooks/useRuntime";
 import { CardList } from "./CardList";
 import { getCardRowEdges } from "./CardRow";
 import { FieldPair } from "./FieldPair";
@@ -21,10 +20,10 @@ interface LotListProps {
   onAdd: () => void;
   onSplit: () => void;
   onEdit: (lot: Lot) => void;
+  onDelete: () => void;
 }
 
-export function LotList({ holding, onAdd, onSplit, onEdit }: LotListProps): ReactElement {
-  const runtime = useRuntime();
+export function LotList({ holding, onAdd, onSplit, onEdit, onDelete }: LotListProps): ReactElement {
   const isVisible = useHoldingsVisibility() === "visible";
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const lots = useMemo(() => sortLotsByDate(holding.lots), [holding]);
@@ -68,7 +67,7 @@ export function LotList({ holding, onAdd, onSplit, onEdit }: LotListProps): Reac
           title={`Delete ${getDisplaySymbol(holding.ticker.id)}?`}
           message={`This deletes ${lotCount} from your portfolio.`}
           confirmLabel="Delete"
-          onConfirm={() => deleteLots(runtime, holding)}
+          onConfirm={onDelete}
           onCancel={() => setIsConfirmingDelete(false)}
         />
       )}

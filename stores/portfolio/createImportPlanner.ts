@@ -11,7 +11,7 @@ import { getToday } from "./getToday";
 /** Rejects if a price source cannot be reached. */
 export type ImportPlanner = (parsed: ParsedHoldings, answers: ImportAnswers) => Promise<ImportPlan>;
 
-/** Returns a planner that looks each symbol up once. Only market symbols leave the phone. */
+/** Returns a planner that remembers the symbols it has looked up. Only market symbols leave the phone. */
 export function createImportPlanner({ services, stores }: Runtime): ImportPlanner {
   const { crypto, market } = services.priceSources;
   const tickersById = new Map<string, Ticker>();
@@ -22,6 +22,11 @@ export function createImportPlanner({ services, stores }: Runtime): ImportPlanne
     for (const ticker of tickers) tickersById.set(ticker.id, ticker);
   }
 
+  async function loadMarketTickers(tickerIds: string[]): Promise<void> {
+    if (tickerIds.length === 0) return;
+    addTickers((await market.getQuotes(tickerIds)).map(getTickerFromQuote));
+  }
+
   async function loadTickers({ rows }: ParsedHoldings, answers: ImportAnswers): Promise<void> {
     if (rows.length === 0) return;
     if (!hasCoinList) addTickers(await crypto.listTickers());
@@ -29,8 +34,9 @@ export function createImportPlanner({ services, stores }: Runtime): ImportPlanne
     const marketIds = listTickerIds(rows, { tickersById, answers }).filter(
       (tickerId) => getSourceId(tickerId) === "market" && !requestedIds.has(tickerId),
     );
-    if (marketIds.length === 0) return;
-    addTickers((await market.getQuotes(marketIds)).map(getTickerFromQuote));
+    await loadMarketTickers(marketIds);
+    // A source also omits the tickers of a batch that failed, so ask for the missing ones again.
+    await loadMarketTickers(marketIds.filter((tickerId) => !tickersById.has(tickerId)));
     for (const tickerId of marketIds) requestedIds.add(tickerId);
   }
 

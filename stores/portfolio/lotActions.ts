@@ -1,8 +1,9 @@
 import type { Holding, Lot, LotFields } from "@/core/portfolio/holding";
 import type { Addition } from "@/core/portfolio/planImport";
-import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
 import type { Ticker } from "@/core/prices/ticker";
 import type { Runtime } from "../runtime";
+
+// Toasts are drawn outside the lock, so none of these names a ticker or an amount.
 
 function storeLots({ stores }: Runtime, additions: Holding[]): boolean {
   const limitError = stores.holdings.addLots(additions);
@@ -27,8 +28,7 @@ export function addHolding(runtime: Runtime, ticker: Ticker, fields: LotFields):
   const currency = runtime.stores.quotes.getState().quotesById[ticker.id]?.currency;
   const heldTicker = { ...ticker, currency: currency ?? ticker.currency };
   if (!createLots(runtime, [{ ticker: heldTicker, lots: [fields] }])) return false;
-  const text = `${getDisplaySymbol(ticker.id)} added to portfolio`;
-  runtime.stores.toast.showToast({ text, tone: "success" });
+  runtime.stores.toast.showToast({ text: "Added to portfolio", tone: "success" });
   return true;
 }
 
@@ -36,7 +36,7 @@ export function deleteLots(runtime: Runtime, { ticker, lots }: Holding): void {
   const { holdings, toast } = runtime.stores;
   holdings.removeLots(ticker.id, lots);
   toast.showToast({
-    text: `${getDisplaySymbol(ticker.id)} ${lots.length === 1 ? "lot" : "lots"} deleted`,
+    text: lots.length === 1 ? "Lot deleted" : "Lots deleted",
     action: { label: "Undo", onPress: () => storeLots(runtime, [{ ticker, lots }]) },
   });
 }

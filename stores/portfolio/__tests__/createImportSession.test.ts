@@ -131,6 +131,12 @@ test("recovers from a failed lookup without choosing the file again", async () =
   expect(session.savePlan()).toBe(true);
 });
 
+test("does not reject a symbol that one response omitted", async () => {
+  jest.spyOn(runtime.services.priceSources.market, "getQuotes").mockResolvedValueOnce([]);
+  await importFile(`${HEADER}AAPL,2,100`);
+  expect(listLots()).toEqual(["mkt:AAPL 2 at 100"]);
+});
+
 test("refuses a file over 5 MB without reading it", async () => {
   const readText = jest.fn();
   const session = await openFile("", { sizeBytes: 5 * 1024 * 1024 + 1, readText });
