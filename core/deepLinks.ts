@@ -1,3 +1,5 @@
+import { escapeLinkParameter } from "./news/linkParameter";
+
 export const URL_SCHEME = "skerry";
 
 export function getTickerPath(tickerId: string): string {
@@ -5,7 +7,7 @@ export function getTickerPath(tickerId: string): string {
 }
 
 export function getArticlePath(link: string): string {
-  return `/article?url=${encodeURIComponent(link)}`;
+  return `/article?url=${encodeURIComponent(escapeLinkParameter(link))}`;
 }
 
 /** Returns the URL with which the island and the widgets open the route at `path`. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
 import {
   Pressable,
   type StyleProp,
@@ -26,6 +26,8 @@ export function TextField({
   unit,
   error,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -33,6 +35,9 @@ export function TextField({
   const { colors, dark } = useAppTheme();
   const inputRef = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
+  // In a sheet, `value` arrives through a portal one render late, which would move the cursor.
+  const [text, setText] = useState(value);
+  useLayoutEffect(() => setText(value), [value]);
   const validBorderColor = isFocused ? colors.primary : colors.switchTrack;
   const isNumeric = inputProps.inputMode === "decimal" || inputProps.inputMode === "numeric";
   return (
@@ -55,6 +60,11 @@ export function TextField({
             placeholderTextColor={colors.onSurfaceVariant}
             selectionColor={colors.primary}
             {...inputProps}
+            value={text}
+            onChangeText={(typedText) => {
+              setText(typedText);
+              onChangeText?.(typedText);
+            }}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
