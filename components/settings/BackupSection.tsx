@@ -17,7 +17,7 @@ export function BackupSection(): ReactElement {
   return (
     <Section
       title="Backup"
-      footnote="The file has your watchlist, holdings, alerts, feeds and settings, but not Pro or the Face ID lock. It isn't encrypted, so keep it somewhere private."
+      footnote="The file has your watchlist, holdings, alerts, feeds and settings, but not Pro or the holdings lock. It isn't encrypted, so keep it somewhere private."
     >
       <ListGroup>
         <ListRow

@@ -70,7 +70,7 @@ export function buildPlanText(plan: Plan, plans: Plan[], locale: string): PlanTe
       badge: "Free trial",
       detail: `${trialLength} free, then billed ${frequency}`,
       buttonLabel: trialLength === "1 week" ? "Start free week" : "Start free trial",
-      renewalTerms: `${trialLength} free, then ${billedPrice}. Renews automatically unless you cancel at least 24 hours before the trial or period ends.`,
+      renewalTerms: `${trialLength} free, then ${billedPrice}. Renews automatically unless you cancel at least 24 hours before.`,
     };
   }
 

@@ -69,6 +69,13 @@ it("offers no trial to a former subscriber", async () => {
   expect(screen.queryByText(/trial/i)).toBeNull();
 });
 
+it("tells the buyer when the phone has no island", async () => {
+  runtime.phone.state.setState({ modelId: "iPhone14,4" });
+  await renderPaywall();
+
+  expect(await screen.findByText(/This phone has no island/)).toBeOnTheScreen();
+});
+
 it("buys the selected plan", async () => {
   await renderPaywall();
   await fireEvent.press(await screen.findByRole("radio", { name: /^Yearly/ }));
