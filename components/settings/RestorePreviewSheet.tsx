@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { LARGE_FONT_SCALE } from "@/constants/layout";
 import { formatLongDate } from "@/core/format/formatLongDate";
 import { formatClockTime } from "@/core/format/formatTime";
 import { useRuntime } from "@/hooks/useRuntime";
@@ -49,10 +50,20 @@ export function RestorePreviewSheet({
       <View>
         <View aria-hidden style={styles.row}>
           <View style={styles.label} />
-          <AppText variant="label" tone="muted" style={styles.count}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            tone="muted"
+            style={styles.count}
+          >
             Now
           </AppText>
-          <AppText variant="label" tone="primary" style={styles.count}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            tone="primary"
+            style={styles.count}
+          >
             Backup
           </AppText>
         </View>

@@ -4,6 +4,7 @@ import type { Period, Plan, PlanId } from "./plan";
 
 const MONTHS_PER_YEAR = 12;
 const DAYS_PER_WEEK = 7;
+const RENEWAL_NOTICE = "Renews automatically unless cancelled at least 24 hours in advance.";
 
 export const NAME_BY_PLAN: Record<PlanId, string> = {
   weekly: "Weekly",
@@ -70,7 +71,7 @@ export function buildPlanText(plan: Plan, plans: Plan[], locale: string): PlanTe
       badge: "Free trial",
       detail: `${trialLength} free, then billed ${frequency}`,
       buttonLabel: trialLength === "1 week" ? "Start free week" : "Start free trial",
-      renewalTerms: `${trialLength} free, then ${billedPrice}. Renews automatically unless you cancel at least 24 hours before.`,
+      renewalTerms: `${trialLength} free, then ${billedPrice}. ${RENEWAL_NOTICE}`,
     };
   }
 
@@ -83,6 +84,6 @@ export function buildPlanText(plan: Plan, plans: Plan[], locale: string): PlanTe
       ? `${formatMonthlyEquivalent(plan, locale)} a month, billed yearly`
       : `Billed ${frequency}`,
     buttonLabel: `Subscribe for ${billedPrice}`,
-    renewalTerms: `${billedPrice}. Renews automatically unless you cancel at least 24 hours before the period ends.`,
+    renewalTerms: `${billedPrice}. ${RENEWAL_NOTICE}`,
   };
 }
