@@ -1,6 +1,6 @@
 import type { Candle } from "../prices/candle";
 import { MINUTE_MS } from "../time/clock";
-import { getTimeRank } from "./timeRank";
+import { DAY_RANK, getTimeRank } from "./timeRank";
 
 /** A candle with everything that depends on the time zone, which the UI thread cannot look up. */
 export interface ChartCandle extends Candle {
@@ -24,7 +24,8 @@ export function buildChartCandles(
   let previousLocalTime: number | null = null;
   const chartCandles = candles.slice(-count - 1).map(({ time, open, high, low, close, volume }) => {
     const localTime = time + getTzOffsetMin(time) * MINUTE_MS;
-    const timeRank = getTimeRank(localTime, previousLocalTime ?? localTime - 1);
+    const timeRank =
+      previousLocalTime === null ? DAY_RANK : getTimeRank(localTime, previousLocalTime);
     previousLocalTime = localTime;
     return { time, open, high, low, close, volume, localTime, timeRank };
   });

@@ -49,11 +49,14 @@ function followCandles({ services, stores }: Runtime, seriesId: SeriesId): Obser
     return nextSeries !== null;
   }
 
+  /** Returns the priority of the request that is due, or null if none is. */
   function getDuePriority(isComplete: boolean): RequestPriority | null {
     const { status, series } = getEntry();
-    const isUrgent = !isComplete || status === "failed";
-    if (requestedAt === null && (isUrgent || !series || status === "loading")) return "interactive";
+    const isUrgent = !isComplete || status === "loading" || status === "failed";
     const ageMs = Math.abs(clock.getNowMs() - (requestedAt ?? series?.loadedAt ?? 0));
+    if (requestedAt === null) {
+      return isUrgent || ageMs >= REFRESH_INTERVAL_MS ? "interactive" : null;
+    }
     if (isUrgent) return ageMs >= RETRY_INTERVAL_MS ? "interactive" : null;
     return ageMs >= REFRESH_INTERVAL_MS ? "background" : null;
   }
