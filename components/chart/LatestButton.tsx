@@ -4,6 +4,7 @@ import { Easing, useAnimatedReaction, withTiming } from "react-native-reanimated
 import { scheduleOnRN } from "react-native-worklets";
 import { CircleButton } from "@/components/ui/CircleButton";
 import { CHART_HEIGHT, type ChartLayout } from "@/core/chart/chartLayout";
+import { isFollowingLatest } from "@/core/chart/viewport";
 import type { ChartModel } from "./useChartModel";
 
 const SCROLL_TIMING = { duration: 350, easing: Easing.out(Easing.cubic) };
@@ -21,7 +22,7 @@ export const LatestButton = memo(function LatestButton({
   const { viewport, scrollOffset } = model;
   const [isVisible, setIsVisible] = useState(false);
   useAnimatedReaction(
-    () => viewport.get().scrollOffset >= 1,
+    () => !isFollowingLatest(viewport.get().scrollOffset),
     (isScrolled, wasScrolled) => {
       if (isScrolled !== wasScrolled) scheduleOnRN(setIsVisible, isScrolled);
     },

@@ -11,7 +11,12 @@ import {
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { buildChartCandles, type ChartCandle, type GetTzOffsetMin } from "@/core/chart/chartCandle";
 import { fitPriceRange, type PriceRange } from "@/core/chart/priceScale";
-import { clampViewport, getBufferCount, type Viewport } from "@/core/chart/viewport";
+import {
+  clampViewport,
+  getBufferCount,
+  isFollowingLatest,
+  type Viewport,
+} from "@/core/chart/viewport";
 import type { Candle } from "@/core/prices/candle";
 
 const RESCALE_TIMING = { duration: 160, easing: Easing.out(Easing.quad) };
@@ -75,7 +80,7 @@ export function useChartModel(inputs: ChartModelInputs): ChartModel {
       "worklet";
       const previousTime = sharedHead.get()[0]?.time ?? 0;
       sharedHead.set(head);
-      if (scrollOffset.get() === 0) return;
+      if (isFollowingLatest(scrollOffset.get())) return;
       // New candles must not move the older ones that the user has scrolled to.
       const addedCount = head
         .concat(sharedTail.get())

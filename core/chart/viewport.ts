@@ -3,7 +3,7 @@ export const MIN_VISIBLE_COUNT = 12;
 
 /** The horizontal window, in candles. Both fields can be fractional. */
 export interface Viewport {
-  /** How many candles are hidden beyond the right edge. At 0 the chart follows new candles. */
+  /** How many candles are hidden beyond the right edge. */
   scrollOffset: number;
   visibleCount: number;
 }
@@ -11,6 +11,12 @@ export interface Viewport {
 export function clampValue(value: number, min: number, max: number): number {
   "worklet";
   return Math.min(Math.max(value, min), max);
+}
+
+/** While any part of the newest candle is visible, the chart scrolls along with new candles. */
+export function isFollowingLatest(scrollOffset: number): boolean {
+  "worklet";
+  return scrollOffset < 1;
 }
 
 export function getMaxScrollOffset(visibleCount: number, candleCount: number): number {

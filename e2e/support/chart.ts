@@ -1,4 +1,4 @@
-import { expect, type Locator } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { getTickerPath } from "@/core/deepLinks";
 import type { Preview } from "./preview";
 
@@ -54,4 +54,38 @@ export function stubCoinbaseCandles(preview: Preview, rows: number[][]) {
   return preview.page.route(/\/products\/.+\/candles/, (route) =>
     route.fulfill({ json: rows, headers: { "access-control-allow-origin": "*" } }),
   );
+}
+
+interface Fiber {
+  type?: { name?: string };
+  child: Fiber | null;
+  sibling: Fiber | null;
+}
+
+/**
+ * Returns a function that counts the React commits in which the chart or a component inside it
+ * rendered. Call it before the page loads: it installs the hook that React offers to its DevTools.
+ */
+export async function observeChartRenders(page: Page) {
+  await page.addInitScript(() => {
+    function findChart(fiber: Fiber | null): Fiber | null {
+      if (!fiber || fiber.type?.name === "CandleChart") return fiber;
+      return findChart(fiber.child) ?? findChart(fiber.sibling);
+    }
+    let previousChild: Fiber | null | undefined;
+    const hook = {
+      renderCount: 0,
+      renderers: new Map(),
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot(_: number, root: { current: Fiber }) {
+        // React keeps the child fiber unless something in the subtree rendered.
+        const child = findChart(root.current)?.child;
+        if (child !== previousChild) hook.renderCount += 1;
+        previousChild = child;
+      },
+    };
+    Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook });
+  });
+  return () => page.evaluate<number>("__REACT_DEVTOOLS_GLOBAL_HOOK__.renderCount");
 }
