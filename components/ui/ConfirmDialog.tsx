@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog } from "react-native-paper";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -27,12 +27,14 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   return (
     <ScreenPortal>
-      <Dialog visible onDismiss={onCancel}>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <View role="alertdialog" aria-label={title} style={styles.content}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          <AppText tone="muted">{message}</AppText>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText tone="muted">{message}</AppText>
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               mode={isDestructive ? "destructive" : "filled"}
@@ -48,6 +50,8 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 22, paddingBottom: 12, gap: 8 },
+  dialog: { maxHeight: "85%" },
+  content: { flexShrink: 1, paddingHorizontal: 22, paddingBottom: 12, gap: 8 },
+  texts: { gap: 8 },
   actions: { marginTop: 12, gap: 4 },
 });

@@ -5,6 +5,9 @@ import { useGoBack } from "@/hooks/useGoBack";
 import { AppText } from "./AppText";
 import { CircleButton } from "./CircleButton";
 
+// Like the system's navigation bars, the header limits how far its title scales.
+const MAX_TITLE_SCALE = 1.25;
+
 interface StackHeaderProps extends PropsWithChildren {
   title?: string;
   /** Shows a close button instead of a back button. */
@@ -24,7 +27,13 @@ export function StackHeader({ title, isModal, children }: StackHeaderProps): Rea
         />
       </View>
       {title && (
-        <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}
@@ -43,5 +52,5 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: "row", gap: 4 },
   actions: { justifyContent: "flex-end" },
-  title: { maxWidth: "46%", fontSize: 17 },
+  title: { maxWidth: "56%", fontSize: 17 },
 });
