@@ -23,5 +23,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   column: { gap: 1 },
   labels: { flex: 1 },
-  figures: { maxWidth: "68%", alignItems: "flex-end" },
+  figures: { maxWidth: "60%", alignItems: "flex-end" },
 });

@@ -7,6 +7,7 @@ import { formatCount } from "@/core/portfolio/formatFigures";
 import type { Valuation } from "@/core/portfolio/valuation";
 import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
 import { useAppTheme } from "@/hooks/useAppTheme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useFigureFormatter } from "@/hooks/usePortfolio";
 import { useLocale } from "@/hooks/useRuntime";
 import { CardRow, type CardRowEdges } from "./CardRow";
@@ -33,6 +34,7 @@ export const PositionRow = memo(function PositionRow({
   const router = useRouter();
   const locale = useLocale();
   const { colors, seriesColors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const formatter = useFigureFormatter(currency);
   const { ticker, quantity, averageCost, lotCount } = position;
   const dotColor = figures ? seriesColors[sliceIndex] : colors.switchTrack;
@@ -42,7 +44,7 @@ export const PositionRow = memo(function PositionRow({
       <AppText variant="title" tone={isStale ? "muted" : "default"} isNumeric>
         {formatter.formatMoney(figures?.value)}
       </AppText>
-      <AppText variant="secondary" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="secondary" tone="muted" style={!isLargeText && styles.profit}>
         {figures ? isToday && "Today " : "No price"}
         {figures && (
           <ProfitText currency={currency} figures={figures} isStale={isStale} isToday={isToday} />
@@ -91,5 +93,6 @@ export const PositionRow = memo(function PositionRow({
 
 const styles = StyleSheet.create({
   dot: { width: 10, height: 10, borderRadius: 5 },
+  profit: { textAlign: "right" },
   skeletons: { alignItems: "flex-end", paddingTop: 3, gap: 5 },
 });

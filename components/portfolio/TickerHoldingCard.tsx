@@ -60,10 +60,10 @@ function HeldCard({ holding }: { holding: Holding }): ReactElement {
           }
           figures={
             <>
-              <AppText variant="secondary" tone="muted" isNumeric>
+              <ProfitText currency={currency} figures={figures} isStale={isStale} />
+              <AppText variant="title" tone={isStale ? "muted" : "default"} isNumeric>
                 {formatter.formatMoney(figures?.value)}
               </AppText>
-              <ProfitText variant="title" currency={currency} figures={figures} isStale={isStale} />
             </>
           }
         />

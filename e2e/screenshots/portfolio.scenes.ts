@@ -81,6 +81,9 @@ scene("portfolio extremes", async ({ preview, capture }) => {
   await capture("portfolio-extremes");
   await preview.app.getByTestId("position-mkt:GRID").click();
   await capture("portfolio-holding-zero-cost");
+  await preview.getButton("Show chart").click();
+  await preview.getText("Your holding").scrollIntoViewIfNeeded();
+  await capture("portfolio-ticker-card");
 });
 
 scene("portfolio import", async ({ preview, capture }) => {

@@ -4,9 +4,15 @@ import { buildQuote } from "@/dev/testing/buildQuote";
 import { createTestRuntime } from "@/dev/testing/createTestRuntime";
 import { renderWithRuntime } from "@/dev/testing/renderWithRuntime";
 import { AddHoldingSheet } from "../AddHoldingSheet";
+import { HoldingsGate } from "../HoldingsGate";
 import { PositionList } from "../PositionList";
 import { SplitSheet } from "../SplitSheet";
 import { TickerHoldingCard } from "../TickerHoldingCard";
+
+jest.mock("expo-router", () => ({
+  ...jest.requireActual("expo-router"),
+  useFocusEffect: jest.fn(),
+}));
 
 const HOLDING = buildHolding("mkt:AAPL", ["10", "90"]);
 
@@ -74,6 +80,14 @@ test.each([
   expect(screen.getByText("10 AAPL")).toBeOnTheScreen();
   await setAccess(access);
   expect(screen.queryByText("10 AAPL")).toBeNull();
+});
+
+test("HoldingsGate covers its content in the app switcher", async () => {
+  enableLock();
+  await renderWithRuntime(<HoldingsGate />, runtime);
+  expect(screen.queryByText("Holdings are locked")).toBeNull();
+  await setAccess({ isObscured: true });
+  expect(screen.getByText("Holdings are locked")).toBeOnTheScreen();
 });
 
 describe("PositionList", () => {

@@ -26,7 +26,7 @@ export function ImportIntro(): ReactElement {
       </View>
       <Section
         title="Example"
-        footnote="Cost is per unit. Date and Note are optional, and columns can be in any order. Up to 5 MB or 20,000 rows."
+        footnote="Cost is per unit. Date and Note are optional. Up to 5 MB or 20,000 rows."
       >
         <ListGroup>
           {EXAMPLE_ROWS.map((cells, rowIndex) => (
@@ -36,8 +36,7 @@ export function ImportIntro(): ReactElement {
                   key={cell}
                   variant={rowIndex === 0 ? "label" : "secondary"}
                   tone={rowIndex === 0 ? "primary" : "default"}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.1}
                   style={cellIndex === cells.length - 1 ? styles.dateCell : styles.cell}
                 >
                   {cell}
