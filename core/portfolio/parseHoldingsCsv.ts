@@ -98,7 +98,9 @@ function createRowContext(
   return {
     numberReader: createConventionReader({
       questionId: "decimalSeparator",
-      cells: rows.flatMap((row) => [row.quantity, row.cost]).map((c) => splitNumberCell(c).number),
+      cells: rows
+        .flatMap((row) => [row.quantity, row.cost])
+        .map((cell) => splitNumberCell(cell).number),
       getReadings: getNumberReadings,
       formatValue: (decimal) => formatAmountInput(decimal, locale),
       defaultConvention: isPointExpected ? "." : undefined,
