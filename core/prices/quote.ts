@@ -10,7 +10,7 @@ const sourceQuoteSchema = z.object({
   kind: tickerSchema.shape.kind,
   /** In major units, and never zero. */
   price: z.number(),
-  currency: z.string().nullable(),
+  currency: tickerSchema.shape.currency,
   /** The number of fraction digits that the source quotes. */
   precision: z.number().int(),
   isMarketClosed: z.boolean(),

@@ -19,7 +19,10 @@ export const tickerSchema = z.object({
   name: z.string(),
   kind: z.enum(["crypto", "stock", "index", "commodity", "currency"]),
   /** ISO 4217 code in major units. Null when the provider has not stated one. */
-  currency: z.string().nullable(),
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/, "must be three upper-case letters")
+    .nullable(),
   source: z.enum(SOURCE_IDS),
   exchange: z.string().optional(),
 });
