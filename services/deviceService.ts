@@ -2,7 +2,7 @@ import type { Observable } from "rxjs";
 
 export interface DeviceService {
   appVersion: string;
-  /** BCP 47 tag that decides how numbers and dates are written. */
+  /** BCP 47 tag that decides how numbers are written and parsed. */
   locale: string;
   /** Whether the app is in the foreground. Emits the current value on subscription. */
   isActive$: Observable<boolean>;

@@ -11,3 +11,8 @@ export function getDecimalSeparator(locale: string): DecimalSeparator {
 export function getLocaleForSeparator(separator: DecimalSeparator): string {
   return separator === "," ? "de-DE" : "en-US";
 }
+
+/** Returns `locale` if it writes numbers with `separator`, and otherwise a locale that does. */
+export function selectNumberLocale(locale: string, separator: DecimalSeparator): string {
+  return getDecimalSeparator(locale) === separator ? locale : getLocaleForSeparator(separator);
+}

@@ -6,13 +6,18 @@ import { openSettings, openURL } from "expo-linking";
 import { getLocales } from "expo-localization";
 import { Share } from "react-native";
 import { distinctUntilChanged, Observable, startWith } from "rxjs";
+import { selectNumberLocale } from "@/core/format/decimalSeparator";
 import type { DeviceService } from "../deviceService";
 import { observeAppState } from "./observeAppState";
 
-/** Combines the language with the Region setting, which decides the number format. */
+/**
+ * Combines the language with the Region setting. The Number Format setting can override the
+ * region's decimal separator, and it decides the decimal key of the number pad.
+ */
 function getFormatLocale(): string {
-  const [{ languageCode, regionCode, languageTag }] = getLocales();
-  return languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
+  const [{ languageCode, regionCode, languageTag, decimalSeparator }] = getLocales();
+  const locale = languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
+  return selectNumberLocale(locale, decimalSeparator === "," ? "," : ".");
 }
 
 export function createIosDeviceService(): DeviceService {
