@@ -29,7 +29,7 @@ export function useFeedRefresh(): FeedRefresh {
 
   async function requestRefresh(): Promise<void> {
     setIsRefreshing(true);
-    const toast = TOAST_BY_OUTCOME[await refreshFeeds(runtime, { retriesFailedFeeds: true })];
+    const toast = TOAST_BY_OUTCOME[await refreshFeeds(runtime, { shouldRetryFailedFeeds: true })];
     setIsRefreshing(false);
     if (toast) runtime.stores.toast.showToast({ ...toast });
   }

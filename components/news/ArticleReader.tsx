@@ -7,6 +7,7 @@ import { ScreenContent } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { getSiteName, getUrlKey } from "@/core/news/webUrl";
 import { useAppTheme } from "@/hooks/useAppTheme";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { useIsOnline } from "@/hooks/useQuote";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useStorySource } from "@/hooks/useStorySource";
@@ -26,6 +27,7 @@ export function ArticleReader({ url }: ArticleReaderProps): ReactElement {
   const { services, stores } = useRuntime();
   const { ArticleView, device, clock } = services;
   const isOnline = useIsOnline();
+  const openUrl = useOpenUrl();
   const [currentUrl, setCurrentUrl] = useState(url);
   const source = useStorySource(url);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
@@ -49,7 +51,7 @@ export function ArticleReader({ url }: ArticleReaderProps): ReactElement {
 
   const siteName = getSiteName(currentUrl);
   const isOriginalSite = siteName === getSiteName(url);
-  const openInBrowser = (): Promise<void> => device.openUrl(currentUrl);
+  const openInBrowser = (): void => openUrl(currentUrl);
 
   return (
     <>

@@ -7,7 +7,7 @@ export type RefreshOutcome = "refreshed" | "upToDate" | "offline" | "failed";
 
 export interface RefreshOptions {
   /** Requests a feed whose last request failed, however recent that was. */
-  retriesFailedFeeds?: boolean;
+  shouldRetryFailedFeeds?: boolean;
 }
 
 async function loadFeed({ services, stores }: Runtime, { id, url }: Feed): Promise<void> {
@@ -17,15 +17,16 @@ async function loadFeed({ services, stores }: Runtime, { id, url }: Feed): Promi
     const { items } = await fetchFeed(url);
     if (isListed()) stores.news.recordItems(id, items, services.clock.getNowMs());
   } catch (error) {
-    if (isListed())
-      stores.news.recordError(id, getFeedErrorReason(error), services.clock.getNowMs());
+    // A lost connection is not the feed's failure, and must not delay the refresh on reconnection.
+    if (!isListed() || !stores.quotes.getState().isOnline) return;
+    stores.news.recordError(id, getFeedErrorReason(error), services.clock.getNowMs());
   }
 }
 
 /** Prunes old items and fetches the enabled feeds that are due. A feed's failure goes into its status. */
 export async function refreshFeeds(
   runtime: Runtime,
-  { retriesFailedFeeds = false }: RefreshOptions = {},
+  { shouldRetryFailedFeeds = false }: RefreshOptions = {},
 ): Promise<RefreshOutcome> {
   const { services, stores } = runtime;
   const nowMs = services.clock.getNowMs();
@@ -41,7 +42,7 @@ export async function refreshFeeds(
     Boolean(stores.news.getState().statusByFeedId[id]?.error);
   const isDue = (feed: Feed): boolean =>
     isFeedDue(stores.news.getState().statusByFeedId[feed.id], nowMs) ||
-    (retriesFailedFeeds && hasFailed(feed));
+    (shouldRetryFailedFeeds && hasFailed(feed));
   const enabledFeeds = feeds.filter((feed) => feed.enabled);
   const dueFeeds = enabledFeeds.filter(isDue);
   await Promise.all(
@@ -50,6 +51,7 @@ export async function refreshFeeds(
     ),
   );
 
+  if (!stores.quotes.getState().isOnline) return "offline";
   if (dueFeeds.some((feed) => !hasFailed(feed))) return "refreshed";
   // While any feed works, the failure of another is reported on its row only.
   return dueFeeds.length > 0 && enabledFeeds.every(hasFailed) ? "failed" : "upToDate";

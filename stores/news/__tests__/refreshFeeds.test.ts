@@ -37,7 +37,7 @@ test("stores the items of a built-in feed on first launch", async () => {
 test("sends no request within 15 minutes of the last one", async () => {
   await refreshFeeds(runtime);
   runtime.phone.advanceClock(MIN_REFRESH_INTERVAL_MS - 1);
-  expect(await refreshFeeds(runtime, { retriesFailedFeeds: true })).toBe("upToDate");
+  expect(await refreshFeeds(runtime, { shouldRetryFailedFeeds: true })).toBe("upToDate");
   expect(stub.requestedUrls).toHaveLength(1);
 });
 
@@ -49,6 +49,15 @@ test.each([
   runtime.phone.advanceClock(durationMs);
   await refreshFeeds(runtime);
   expect(stub.requestedUrls).toHaveLength(2);
+});
+
+test("records no error for a request that fails because the phone went offline", async () => {
+  jest.mocked(fetch).mockImplementation(async () => {
+    runtime.stores.quotes.setState({ isOnline: false });
+    throw new TypeError("Network request failed");
+  });
+  await refreshFeeds(runtime);
+  expect(runtime.stores.news.getState().statusByFeedId).toEqual({});
 });
 
 test("shares one request between concurrent refreshes", async () => {
@@ -76,14 +85,14 @@ test("retries a failed feed at once only on request", async () => {
   await refreshFeeds(runtime);
   await refreshFeeds(runtime);
   expect(stub.requestedUrls).toHaveLength(1);
-  await refreshFeeds(runtime, { retriesFailedFeeds: true });
+  await refreshFeeds(runtime, { shouldRetryFailedFeeds: true });
   expect(stub.requestedUrls).toHaveLength(2);
 });
 
 test("is up to date when only a failing feed was due", async () => {
   runtime.services.builtInFeeds = [WIRE, { id: "down", title: "Down", url: "https://down.test/" }];
   await refreshFeeds(runtime);
-  expect(await refreshFeeds(runtime, { retriesFailedFeeds: true })).toBe("upToDate");
+  expect(await refreshFeeds(runtime, { shouldRetryFailedFeeds: true })).toBe("upToDate");
 });
 
 test("has the stored items after an offline relaunch", async () => {
