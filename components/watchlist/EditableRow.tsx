@@ -1,16 +1,13 @@
 import { memo, type ReactElement, useState } from "react";
-import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { type AccessibilityActionEvent, StyleSheet } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Divider } from "react-native-paper";
 import { useReorderableDrag } from "react-native-reorderable-list";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { getDisplaySymbol } from "@/core/prices/getDisplaySymbol";
-import { useAppTheme } from "@/hooks/useAppTheme";
 import { useStores } from "@/hooks/useRuntime";
 import type { WatchItem } from "@/stores/watchlist/watchlistStore";
+import { RemoveAction } from "./RemoveAction";
 import { WatchlistRow } from "./WatchlistRow";
 
 const REMOVE_ACTION = { name: "remove", label: "Remove" };
@@ -31,7 +28,6 @@ export const EditableRow = memo(function EditableRow({
   isReorderable,
   onRemove,
 }: EditableRowProps): ReactElement {
-  const { colors } = useAppTheme();
   const { watchlist, toast } = useStores();
   const startDrag = useReorderableDrag();
   const [isSwiped, setIsSwiped] = useState(false);
@@ -49,43 +45,30 @@ export const EditableRow = memo(function EditableRow({
     if (actionName === "moveDown") watchlist.moveItem(index, index + 1);
   }
 
-  function renderRemoveButton(swipeable: SwipeableMethods): ReactElement {
-    return (
-      <Touchable
-        aria-hidden={!isSwiped}
-        aria-label={`Remove ${getDisplaySymbol(tickerId)}`}
-        onPress={() => {
-          swipeable.close();
-          onRemove(tickerId);
-        }}
-        style={[styles.remove, { backgroundColor: colors.lossContainer }]}
-      >
-        <Icon name="trash-can-outline" tone="loss" />
-        <AppText variant="label" tone="loss">
-          Remove
-        </AppText>
-      </Touchable>
-    );
-  }
-
   return (
     <>
       <Swipeable
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableClose={() => setIsSwiped(false)}
-        renderRightActions={(_progress, _translation, swipeable) => renderRemoveButton(swipeable)}
-      >
-        <View style={isSwiped && styles.inert}>
-          <WatchlistRow
-            item={item}
-            onLongPress={handleLongPress}
-            accessibilityActions={
-              isReorderable ? [...MOVE_ACTIONS, REMOVE_ACTION] : [REMOVE_ACTION]
-            }
-            onAccessibilityAction={handleAction}
+        renderRightActions={(_progress, translation, swipeable) => (
+          <RemoveAction
+            symbol={getDisplaySymbol(tickerId)}
+            translation={translation}
+            isRevealed={isSwiped}
+            onRevealChange={setIsSwiped}
+            onPress={() => {
+              swipeable.close();
+              onRemove(tickerId);
+            }}
           />
-        </View>
+        )}
+      >
+        <WatchlistRow
+          item={item}
+          isSwiped={isSwiped}
+          onLongPress={handleLongPress}
+          accessibilityActions={isReorderable ? [...MOVE_ACTIONS, REMOVE_ACTION] : [REMOVE_ACTION]}
+          onAccessibilityAction={handleAction}
+        />
       </Swipeable>
       <Divider bold style={styles.divider} />
     </>
@@ -93,7 +76,5 @@ export const EditableRow = memo(function EditableRow({
 });
 
 const styles = StyleSheet.create({
-  remove: { minWidth: 92, alignItems: "center", justifyContent: "center", paddingHorizontal: 12 },
-  inert: { pointerEvents: "none" },
   divider: { marginLeft: SCREEN_MARGIN },
 });

@@ -11,7 +11,7 @@ const TEXT_BY_SCOPE: Record<Outage["scope"], string> = {
   all: "Prices aren't live",
   crypto: "Crypto isn't live",
   market: "Stocks aren't live",
-  some: "Grey prices aren't live",
+  some: "Some prices aren't live",
 };
 
 function OutageMessage({ scope, updatedAt }: Outage): ReactElement {

@@ -17,7 +17,9 @@ import { useAppTheme } from "@/hooks/useAppTheme";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useQuote } from "@/hooks/useQuote";
 import { useLocale, useStores } from "@/hooks/useRuntime";
+import { isPriceInterrupted } from "@/stores/quotes/getOutage";
 import type { WatchItem } from "@/stores/watchlist/watchlistStore";
+import { InterruptionLabel } from "./InterruptionLabel";
 import { IslandToggle } from "./IslandToggle";
 import { getRowText } from "./rowText";
 
@@ -28,17 +30,25 @@ const SPARKLINE_SIZE = { width: 60, height: 30 };
 interface WatchlistRowProps
   extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
   item: WatchItem;
+  /** The end of a swipe must not count as a tap. */
+  isSwiped: boolean;
   onLongPress: () => void;
 }
 
-export function WatchlistRow({ item, onLongPress, ...actions }: WatchlistRowProps): ReactElement {
+export function WatchlistRow({
+  item,
+  isSwiped,
+  onLongPress,
+  ...actions
+}: WatchlistRowProps): ReactElement {
   const { ticker, onIsland } = item;
   const router = useRouter();
   const { colors } = useAppTheme();
   const { preferences, quotes } = useStores();
   const isLargeText = useIsLargeText();
   const quote = useQuote(ticker.id);
-  const isLoading = useStore(quotes, (state) => !quote && state.isOnline && state.isConnecting);
+  const isInterrupted = useStore(quotes, (state) => isPriceInterrupted(ticker.id, state));
+  const isLoading = !quote && !isInterrupted;
   const isPercent = useStore(preferences, (state) => state.changeDisplay === "percent");
   const text = getRowText(quote, isPercent, useLocale());
   const symbol = getDisplaySymbol(ticker.id);
@@ -54,6 +64,7 @@ export function WatchlistRow({ item, onLongPress, ...actions }: WatchlistRowProp
         {...actions}
         aria-label={`${symbol}, ${subtitle}, ${text.spokenValue}`}
         onPress={() => router.push(getTickerPath(ticker.id))}
+        disabled={isSwiped}
         onLongPress={onLongPress}
         delayLongPress={LONG_PRESS_MS}
         style={styles.content}
@@ -68,6 +79,7 @@ export function WatchlistRow({ item, onLongPress, ...actions }: WatchlistRowProp
           <AppText variant="secondary" tone="muted" numberOfLines={1}>
             {subtitle}
           </AppText>
+          {isInterrupted && <InterruptionLabel updatedAt={quote?.staleSince ?? null} />}
         </View>
         {!isLargeText && isLoading && <Skeleton {...SPARKLINE_SIZE} />}
         {!isLargeText && quote && (
@@ -82,6 +94,7 @@ export function WatchlistRow({ item, onLongPress, ...actions }: WatchlistRowProp
       <Touchable
         aria-label={`Show change ${isPercent ? "as a value" : "in percent"}`}
         onPress={preferences.toggleChangeDisplay}
+        disabled={isSwiped}
         onLongPress={onLongPress}
         delayLongPress={LONG_PRESS_MS}
         style={styles.figures}

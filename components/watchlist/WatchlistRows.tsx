@@ -12,7 +12,8 @@ import { WatchlistHeader } from "./WatchlistHeader";
 import { LONG_PRESS_MS } from "./WatchlistRow";
 
 // The list takes over a touch only after the long press, which leaves quick swipes to the row.
-const DRAG_ACTIVATION_MS = LONG_PRESS_MS + 20;
+// Taking over cancels a pending long press, whose timer runs late on a busy JavaScript thread.
+const DRAG_ACTIVATION_MS = LONG_PRESS_MS + 100;
 
 export function WatchlistRows(): ReactElement {
   const { watchlist, preferences } = useStores();
@@ -35,6 +36,7 @@ export function WatchlistRows(): ReactElement {
         keyExtractor={(item) => item.ticker.id}
         renderItem={renderItem}
         onReorder={({ from, to }) => watchlist.moveItem(from, to)}
+        // Its successor `panGesture` calls the builder API, but is typed as a Gesture Handler 3 hook.
         panActivateAfterLongPress={DRAG_ACTIVATION_MS}
         ListHeaderComponent={WatchlistHeader}
         contentContainerStyle={{ paddingBottom }}

@@ -11,7 +11,7 @@ export function createQuoteBatcher(
   { services, stores }: Runtime,
   tracker: Pick<QuoteTracker, "getQuote">,
 ): (tickerIds: string[]) => void {
-  const appliedQuotes = new WeakSet<Quote>();
+  const appliedQuotesById = new Map<string, Quote>();
 
   return (tickerIds) => {
     const nowMs = services.clock.getNowMs();
@@ -23,8 +23,8 @@ export function createQuoteBatcher(
     for (const tickerId of new Set([...tickerIds, ...Object.keys(quotesById)])) {
       const storedQuote = quotesById[tickerId];
       const trackedQuote = tracker.getQuote(tickerId, tzOffsetMin);
-      if (trackedQuote && !(storedQuote && appliedQuotes.has(trackedQuote))) {
-        appliedQuotes.add(trackedQuote);
+      if (trackedQuote && (!storedQuote || trackedQuote !== appliedQuotesById.get(tickerId))) {
+        appliedQuotesById.set(tickerId, trackedQuote);
         changedQuotes.push(mergeQuote(trackedQuote, storedQuote, tzOffsetMin));
       } else if (storedQuote) {
         const agedQuote = ageQuote(storedQuote, nowMs);

@@ -11,7 +11,7 @@ export interface Outage {
 interface FeedState {
   quotesById: Record<string, Quote>;
   isOnline: boolean;
-  isConnecting: boolean;
+  connectingTickerIds: string[];
 }
 
 function getScope(tickerIds: string[], affectedIds: string[]): Outage["scope"] {
@@ -22,11 +22,18 @@ function getScope(tickerIds: string[], affectedIds: string[]): Outage["scope"] {
   return sourceId && isWholeSource ? sourceId : "some";
 }
 
-/** Describes which of `tickerIds` show an old price. Returns null if none does. */
+/** Returns whether the phone is offline, or the price is old or missing and no longer pending. */
+export function isPriceInterrupted(tickerId: string, state: FeedState): boolean {
+  const { quotesById, isOnline, connectingTickerIds } = state;
+  const isLive = quotesById[tickerId]?.stale === false;
+  return !isOnline || (!isLive && !connectingTickerIds.includes(tickerId));
+}
+
+/** Describes which of `tickerIds` have an interrupted price. Returns null if none has. */
 export function getOutage(tickerIds: string[], state: FeedState): Outage | null {
-  const { quotesById, isOnline, isConnecting } = state;
-  const affectedIds = tickerIds.filter((id) => !isOnline || quotesById[id]?.stale);
-  if (isOnline && (isConnecting || affectedIds.length === 0)) return null;
+  const { quotesById, isOnline } = state;
+  const affectedIds = tickerIds.filter((id) => isPriceInterrupted(id, state));
+  if (affectedIds.length === 0) return null;
   const updateTimes = affectedIds.flatMap((id) => quotesById[id]?.updatedAt ?? []);
   return {
     scope: isOnline ? getScope(tickerIds, affectedIds) : "offline",

@@ -11,6 +11,8 @@ interface QuotesState {
   isOnline: boolean;
   /** True for the first seconds in the foreground, while an old price is not yet a failure. */
   isConnecting: boolean;
+  /** Tickers that began streaming in the last seconds, whose first price may still be pending. */
+  connectingTickerIds: string[];
 }
 
 export interface QuotesStore extends StoreApi<QuotesState> {
@@ -29,6 +31,7 @@ export function createQuotesStore(): QuotesStore {
     retainedTickerIds: [],
     isOnline: true,
     isConnecting: true,
+    connectingTickerIds: [],
   }));
   return {
     ...store,

@@ -5,23 +5,21 @@ import {
   map,
   Observable,
   type Subscription,
-  startWith,
   switchMap,
-  timer,
 } from "rxjs";
-import { REQUEST_TIMEOUT_MS } from "@/core/http/fetchWithTimeout";
 import { createQuoteTracker } from "@/core/prices/createQuoteTracker";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { observeStore } from "../observeStore";
 import type { Runtime } from "../runtime";
 import { createQuoteBatcher } from "./createQuoteBatcher";
 import { loadQuoteCache, saveQuoteCache } from "./quoteCache";
+import { trackConnectionStart } from "./trackConnectionStart";
 
 const BATCH_INTERVAL_MS = SECOND_MS;
 
 function observeNeededTickerIds({ stores }: Runtime): Observable<string[]> {
   return combineLatest([
-    observeStore(stores.watchlist, ({ items }) => items.map((item) => item.ticker.id).sort()),
+    observeStore(stores.watchlist, ({ items }) => items.map((item) => item.ticker.id)),
     observeStore(stores.quotes, (state) => state.retainedTickerIds),
   ]).pipe(map(([watchedIds, retainedIds]) => [...new Set([...watchedIds, ...retainedIds.flat()])]));
 }
@@ -35,23 +33,13 @@ function streamQuotes(runtime: Runtime): Observable<never> {
     let tickerIds: string[] = [];
 
     const tickerIds$ = observeNeededTickerIds(runtime);
-    const isConnecting$ = tickerIds$.pipe(
-      switchMap(() =>
-        timer(REQUEST_TIMEOUT_MS).pipe(
-          map(() => false),
-          startWith(true),
-        ),
-      ),
-    );
     subscriber.add(
       tickerIds$.subscribe((neededIds) => {
         tickerIds = neededIds;
         tracker.setTickerIds(neededIds);
       }),
     );
-    subscriber.add(
-      isConnecting$.subscribe((isConnecting) => stores.quotes.setState({ isConnecting })),
-    );
+    subscriber.add(trackConnectionStart(stores.quotes, tickerIds$));
     subscriber.add(interval(BATCH_INTERVAL_MS).subscribe(() => applyBatch(tickerIds)));
     subscriber.add(interval(MINUTE_MS).subscribe(() => saveQuoteCache(runtime)));
     applyBatch(tickerIds);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { getSampleTicker } from "@/dev/sampleData/getSampleTicker";
 import { buildQuote } from "@/dev/testing/buildQuote";
 import { createTestRuntime } from "@/dev/testing/createTestRuntime";
@@ -12,7 +12,6 @@ const AAPL = "mkt:AAPL";
 async function renderWatchlist(tickers, quotes) {
   const runtime = await createTestRuntime();
   for (const ticker of tickers) runtime.stores.watchlist.addTicker(ticker, 0);
-  runtime.stores.quotes.setState({ isConnecting: false });
   runtime.stores.quotes.applyQuotes(quotes);
   await renderWithRuntime(<WatchlistRows />, runtime);
   return runtime.stores;
@@ -25,6 +24,8 @@ const performAction = (rowName, actionName) =>
   fireEvent(screen.getByRole("button", { name: rowName }), "accessibilityAction", {
     nativeEvent: { actionName },
   });
+
+const getRow = (tickerId) => within(screen.getByTestId(`watchlist-row-${tickerId}`));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,6 +45,16 @@ it.each([
 it("shows a dash for a ticker that never had a price", async () => {
   await renderWatchlist([getSampleTicker(BTC)], []);
   expect(screen.getAllByText("—")).toHaveLength(2);
+});
+
+it("explains the dash of a ticker that never had a price", async () => {
+  await renderWatchlist([getSampleTicker(BTC)], []);
+  expect(getRow(BTC).getByText("Price unavailable")).toBeOnTheScreen();
+});
+
+it("labels a stale row with the time of its own price", async () => {
+  await renderQuote(BTC, { stale: true });
+  expect(getRow(BTC).getByText("Updated 12:00")).toBeOnTheScreen();
 });
 
 it("switches the change from percent to value on a tap", async () => {

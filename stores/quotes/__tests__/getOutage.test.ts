@@ -11,7 +11,7 @@ function buildState(staleIds, overrides = {}) {
   return {
     quotesById: Object.fromEntries(entries),
     isOnline: true,
-    isConnecting: false,
+    connectingTickerIds: [],
     ...overrides,
   };
 }
@@ -21,7 +21,9 @@ it("returns null while every price is live", () => {
 });
 
 it("returns null for cached prices while the app is connecting", () => {
-  expect(getOutage(TICKER_IDS, buildState(TICKER_IDS, { isConnecting: true }))).toBeNull();
+  expect(
+    getOutage(TICKER_IDS, buildState(TICKER_IDS, { connectingTickerIds: TICKER_IDS })),
+  ).toBeNull();
 });
 
 it("reports the newest price time when the phone is offline", () => {
@@ -37,4 +39,12 @@ it.each([
   [["mkt:AAPL"], "some"],
 ])("gives stale tickers %j the scope %s", (staleIds, scope) => {
   expect(getOutage(TICKER_IDS, buildState(staleIds)).scope).toBe(scope);
+});
+
+it("reports a source that never delivered a price", () => {
+  const quotesById = { "crypto:BTC": buildQuote("crypto:BTC") };
+  expect(getOutage(TICKER_IDS, buildState([], { quotesById }))).toEqual({
+    scope: "market",
+    updatedAt: null,
+  });
 });

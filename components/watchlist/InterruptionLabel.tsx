@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { AppText } from "@/components/ui/AppText";
+import { useUpdatedLabel } from "@/hooks/useUpdatedLabel";
+
+interface InterruptionLabelProps {
+  /** When the price was last confirmed. Null if the ticker never had one. */
+  updatedAt: number | null;
+}
+
+function UpdatedText({ updatedAt }: { updatedAt: number }): string {
+  return useUpdatedLabel(updatedAt);
+}
+
+/** Says why a row has no live price. */
+export function InterruptionLabel({ updatedAt }: InterruptionLabelProps): ReactElement {
+  return (
+    <AppText variant="caption" tone="muted" numberOfLines={1}>
+      {updatedAt === null ? "Price unavailable" : <UpdatedText updatedAt={updatedAt} />}
+    </AppText>
+  );
+}
