@@ -1,4 +1,15 @@
-import { asapScheduler, auditTime, filter, merge, Observable, type Subscription, tap } from "rxjs";
+import {
+  asapScheduler,
+  auditTime,
+  filter,
+  interval,
+  merge,
+  Observable,
+  type Subscription,
+  switchMap,
+  take,
+  tap,
+} from "rxjs";
 import { shallow } from "zustand/shallow";
 import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { hasRelayWork } from "@/core/island/buildRegistration";
@@ -11,6 +22,9 @@ import { observeForegroundTicks } from "./observeForegroundTicks";
 import { getRegistrationContent, sendRegistration } from "./sendRegistration";
 
 const BACKOFF = { initialMs: SECOND_MS, maxMs: MINUTE_MS };
+
+/** iOS suspends the app within this time after it leaves the foreground or is woken. */
+const MAX_BACKGROUND_RUN_SEC = 30;
 
 interface RelayRequest {
   /** Equal for requests with the same effect. */
@@ -85,7 +99,7 @@ export function startRegistrationSync(runtime: Runtime): Subscription {
 
   function scheduleRetry(key: string, error: unknown): void {
     const nowMs = services.clock.getNowMs();
-    const failureCount = (retry?.failureCount ?? 0) + 1;
+    const failureCount = retry?.key === key ? retry.failureCount + 1 : 1;
     retry = { key, failureCount, dueAt: nowMs + getBackoffMs(failureCount, BACKOFF) };
     if (key === sentKey) sentKey = null;
     if (error instanceof RelayStatusError) throttledUntil = nowMs + error.retryAfterMs;
@@ -124,10 +138,16 @@ export function startRegistrationSync(runtime: Runtime): Subscription {
     notification$,
   );
 
-  // Inputs also change in the background, when iOS wakes the app to deliver an activity token.
+  // An activity token can arrive in the background, and the island gets no push until it is sent.
+  const backgroundTicks$ = merge(
+    services.device.isActive$,
+    observeStore(stores.islandSession, ({ activity }) => activity?.token),
+  ).pipe(switchMap(() => interval(SECOND_MS).pipe(take(MAX_BACKGROUND_RUN_SEC))));
+
   const subscription = merge(
     observeRequestInputs(runtime),
     ticks$,
+    backgroundTicks$,
     refresh$.pipe(tap(refreshRegistration)),
   )
     .pipe(auditTime(0, asapScheduler))

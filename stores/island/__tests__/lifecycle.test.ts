@@ -45,6 +45,19 @@ describe("tokens", () => {
     expect(app.getLastRequest()?.activityToken).toEqual(expect.any(String));
   });
 
+  test("retries a token whose request fails just after the app has left the foreground", async () => {
+    const app = await launchApp();
+    app.liveActivity.state.setState({ isTokenWithheld: true });
+    await app.start();
+    await app.showScreen("lock");
+    app.relay.putRegistration.mockRejectedValueOnce(new TypeError("Network request failed"));
+    app.liveActivity.state.setState({ isTokenWithheld: false });
+    await app.settle();
+
+    await app.advance(SECOND_MS);
+    expect(app.getSession().activity?.isRegistered).toBe(true);
+  });
+
   test("registers a rotated token for the same activity", async () => {
     const app = await launchApp();
     await app.start();
