@@ -32,4 +32,6 @@ export interface LiveActivityService {
   endActivity(activityId: string): Promise<void>;
   /** Emits the push token once iOS has issued it, and again whenever it rotates. */
   observeToken(activityId: string): Observable<string>;
+  /** Emits when the activity ends or is dismissed. An end during a suspension may be missed. */
+  observeEnd(activityId: string): Observable<unknown>;
 }

@@ -1,4 +1,4 @@
-import { distinctUntilChanged, filter, switchMap, timer } from "rxjs";
+import { distinctUntilChanged, filter, interval, switchMap, take, timer } from "rxjs";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { SimulatedPhone } from "@/dev/phone/simulatedPhone";
@@ -12,6 +12,7 @@ import {
 } from "./simulatedActivity";
 
 const TOKEN_DELAY_MS = 200;
+const END_POLL_INTERVAL_MS = 250;
 
 interface ActivityKitState {
   activities: SimulatedActivity[];
@@ -111,6 +112,12 @@ export function createFakeLiveActivityService(phone: SimulatedPhone): FakeLiveAc
         ),
         filter((token) => token !== undefined),
         distinctUntilChanged(),
+      ),
+
+    observeEnd: (activityId) =>
+      interval(END_POLL_INTERVAL_MS).pipe(
+        filter(() => getNowMs() >= (findActivity(activityId)?.endsAt ?? 0)),
+        take(1),
       ),
 
     async setActivitiesEnabled(areActivitiesEnabled) {

@@ -1,6 +1,6 @@
 import { getIosPushNotificationServiceEnvironmentAsync } from "expo-application";
 import { isDevice } from "expo-device";
-import { areActivitiesEnabled, type LiveActivity } from "expo-widgets";
+import { areActivitiesEnabled, type LiveActivity, type LiveActivityState } from "expo-widgets";
 import { catchError, defer, EMPTY, filter, merge, Observable, takeUntil } from "rxjs";
 import type { ActivityProps } from "@/core/island/activityProps";
 import { islandActivity } from "@/widgets/islandActivity";
@@ -72,4 +72,11 @@ export const iosLiveActivityService: LiveActivityService = {
       const activity = findActivity(activityId);
       return activity ? observeActivityToken(activity) : EMPTY;
     }),
+
+  observeEnd: (activityId) =>
+    new Observable<LiveActivityState>((subscriber) => {
+      const activity = findActivity(activityId);
+      const listener = activity?.addStateListener(({ state }) => subscriber.next(state));
+      return () => listener?.remove();
+    }).pipe(filter((state) => state === "ended" || state === "dismissed")),
 };

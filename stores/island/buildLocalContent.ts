@@ -28,14 +28,14 @@ export function buildLocalProps(
   });
 }
 
+export function createActivityContent(props: ActivityProps, nowMs: number): ActivityContent {
+  // Push timestamps are whole seconds. Backdating lets a push from this second replace the update.
+  return { props, createdAt: nowMs - SECOND_MS, staleAt: nowMs + STALE_AFTER_MS };
+}
+
 /** Builds an update for the tickers on the island, of which there must be at least one. */
 export function buildLocalContent(runtime: Runtime, rotationIndex: number): ActivityContent {
   const tickerIds = getIslandTickerIds(runtime.stores.watchlist.getState().items);
-  const nowMs = runtime.services.clock.getNowMs();
-  return {
-    props: buildLocalProps(runtime, tickerIds, rotationIndex),
-    // Push timestamps are whole seconds. Backdating lets a push from this second replace the update.
-    createdAt: nowMs - SECOND_MS,
-    staleAt: nowMs + STALE_AFTER_MS,
-  };
+  const props = buildLocalProps(runtime, tickerIds, rotationIndex);
+  return createActivityContent(props, runtime.services.clock.getNowMs());
 }

@@ -19,19 +19,23 @@ function endOtherActivities({ services, stores }: Runtime): void {
   }
 }
 
+/** Reads what may have changed in iOS while the app was suspended. */
+function reconcileWithSystem({ services, stores }: Runtime): void {
+  const areActivitiesEnabled = services.liveActivity.areActivitiesEnabled();
+  stores.islandStatus.setState({ areActivitiesEnabled, relayStatus: "unknown" });
+  const runningId = getRunningActivity(stores.islandSession.getState())?.id;
+  const activity = services.liveActivity.listActivities().find(({ id }) => id === runningId);
+  if (!activity?.isActive) stores.islandSession.dispatchEvent({ type: "activityEnded" });
+}
+
 function checkRunningActivity(runtime: Runtime, activity: SessionActivity): void {
-  const { services, stores } = runtime;
+  const { stores } = runtime;
   const time = getLocalTime(runtime);
-  const isActive = services.liveActivity
-    .listActivities()
-    .some(({ id, isActive }) => isActive && id === activity.id);
   // A new activity gets no updates until its token reaches the relay.
   const canRenew =
     stores.islandStatus.getState().relayStatus === "accepted" && stores.quotes.getState().isOnline;
 
-  if (!isActive) {
-    stores.islandSession.dispatchEvent({ type: "activityEnded" });
-  } else if (stores.freeUsage.hasRunReachedLimit(time)) {
+  if (stores.freeUsage.hasRunReachedLimit(time)) {
     stores.islandSession.dispatchEvent({ type: "limitReached" });
   } else if (time.nowMs - activity.startedAt >= RENEWAL_AGE_MS && canRenew) {
     requestActivity(runtime, "renewed");
@@ -76,6 +80,16 @@ export function startIslandLifecycle(runtime: Runtime): Subscription {
   );
 
   subscription.add(
+    combineLatest([runningId$, services.device.isActive$])
+      .pipe(
+        switchMap(([activityId, isActive]) =>
+          activityId && isActive ? services.liveActivity.observeEnd(activityId) : EMPTY,
+        ),
+      )
+      .subscribe(() => islandSession.dispatchEvent({ type: "activityEnded" })),
+  );
+
+  subscription.add(
     combineLatest([runningId$, isPro$]).subscribe(([runningId, isPro]) =>
       stores.freeUsage.setCounting(runningId !== undefined && !isPro, getLocalTime(runtime)),
     ),
@@ -89,10 +103,7 @@ export function startIslandLifecycle(runtime: Runtime): Subscription {
 
   subscription.add(
     observeForegroundTicks(services.device).subscribe((event) => {
-      if (event === "foreground") {
-        const areActivitiesEnabled = services.liveActivity.areActivitiesEnabled();
-        stores.islandStatus.setState({ areActivitiesEnabled, relayStatus: "unknown" });
-      }
+      if (event === "foreground") reconcileWithSystem(runtime);
       checkSession(runtime);
     }),
   );
