@@ -1,3 +1,4 @@
+import { STALE_AFTER_MS } from "@/core/prices/quote";
 import { expect } from "../support/fixtures";
 import { scene } from "./scene";
 
@@ -17,6 +18,43 @@ scene("watchlist", async ({ preview, capture }) => {
   await preview.setAirplaneMode(true);
   await expect(preview.getText("You're offline")).toBeVisible();
   await capture("watchlist-offline");
+});
+
+scene("watchlist outages", async ({ preview, capture }) => {
+  await preview.setFault("yahoo", "slow");
+  await preview.openApp({ tickerIds: ["crypto:BTC", "crypto:ETH", "mkt:AAPL", "mkt:^GSPC"] });
+  await capture("watchlist-loading");
+
+  await expect(preview.getText("Stocks aren't live")).toBeVisible();
+  await capture("watchlist-source-unavailable");
+
+  await preview.setFault("yahoo", "none");
+  await expect(preview.getWatchlistRow("mkt:^GSPC")).toContainText("%");
+  await preview.setFault("coinbase", "offline");
+  await preview.advanceClock(STALE_AFTER_MS);
+  await expect(preview.getText("Crypto isn't live")).toBeVisible();
+  await capture("watchlist-partial-outage");
+});
+
+scene("unreadable data", async ({ preview, capture }) => {
+  await preview.openApp({ stores: { watchlist: { items: "damaged" } } });
+  await capture("unreadable-data");
+
+  await preview.getButton("Start again").click();
+  await capture("unreadable-data-confirmation");
+});
+
+scene("storage full", async ({ preview, capture }) => {
+  await preview.openApp({ tickerIds: ["crypto:BTC", "mkt:AAPL"] });
+  await preview.pressControl("Storage full");
+  await preview.app.getByRole("switch", { name: "BTC on island" }).click();
+  await expect(preview.app.getByRole("alert")).toBeVisible();
+  await capture("storage-full");
+});
+
+scene("not found", async ({ preview, capture }) => {
+  await preview.openApp({ path: "/no-such-screen" });
+  await capture("not-found");
 });
 
 scene("search", async ({ preview, capture }) => {
