@@ -16,7 +16,7 @@ const DECIMAL_PATTERN = new RegExp(
 // The messages complete a sentence that starts with the field's name.
 const decimalSchema = z
   .string()
-  .refine((text) => !text.startsWith("-"), "can't be negative")
+  .regex(/^(?!-)/, "can't be negative")
   .regex(DECIMAL_PATTERN, "has too many digits");
 
 /** Amounts are decimal strings, because a double cannot hold most decimal fractions. */
@@ -31,8 +31,8 @@ export const lotFieldsSchema = z.object({
 
 const lotSchema = lotFieldsSchema.extend({
   id: z.string(),
-  /** The lot's key before its first split, by which an import still recognizes it. */
-  keyBeforeSplit: z.string().optional(),
+  /** The lot's key before each split, by which an import still recognizes it. */
+  keysBeforeSplits: z.array(z.string()).optional(),
 });
 
 export const holdingSchema = z.object({ ticker: tickerSchema, lots: z.array(lotSchema).min(1) });

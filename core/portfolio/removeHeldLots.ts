@@ -8,8 +8,8 @@ export function removeHeldLots(candidates: LotFields[], heldLots: Lot[]): LotFie
   if (heldLots.length === 0) return candidates;
   const heldCountByKey = new Map<string, number>();
   for (const lot of heldLots) {
-    for (const key of new Set([getLotKey(lot), lot.keyBeforeSplit])) {
-      if (key) heldCountByKey.set(key, (heldCountByKey.get(key) ?? 0) + 1);
+    for (const key of new Set([getLotKey(lot), ...(lot.keysBeforeSplits ?? [])])) {
+      heldCountByKey.set(key, (heldCountByKey.get(key) ?? 0) + 1);
     }
   }
   return candidates.filter((candidate) => {

@@ -22,7 +22,7 @@ export function splitLots(lots: Lot[], split: Split): Lot[] | null {
       ...lot,
       quantity: scaleDecimal(lot.quantity, newCount, oldCount),
       costPerUnit: scaleDecimal(lot.costPerUnit, oldCount, newCount),
-      keyBeforeSplit: lot.keyBeforeSplit ?? getLotKey(lot),
+      keysBeforeSplits: [...(lot.keysBeforeSplits ?? []), getLotKey(lot)],
     }));
   return changedLots.every((lot) => lotFieldsSchema.safeParse(lot).success) ? changedLots : null;
 }

@@ -65,6 +65,15 @@ test("recognizes an imported lot after a split", async () => {
   expect(listLots()).toEqual(["mkt:AAPL 8 at 25"]);
 });
 
+test("recognizes an export that was made between two splits", async () => {
+  const split = { newCount: "2", oldCount: "1" };
+  const holding = buildHolding("mkt:AAPL", ["2", "100"]);
+  const lots = splitLots(holding.lots, split);
+  runtime.stores.holdings.addLots([{ ...holding, lots: splitLots(lots, split) }]);
+  await importFile(formatHoldingsCsv([{ ...holding, lots }], ","));
+  expect(listLots()).toEqual(["mkt:AAPL 8 at 25"]);
+});
+
 test("refuses to save while a question is open", async () => {
   expect(await importFile(`${HEADER}AAPL,2,100\nLTC,1,80`)).toBe(false);
   expect(listLots()).toEqual([]);
