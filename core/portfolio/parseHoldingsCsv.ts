@@ -1,12 +1,6 @@
 import { getDecimalSeparator } from "../format/decimalSeparator";
-import {
-  COLUMNS,
-  type Column,
-  findColumnIndexes,
-  findCostIndexes,
-  getHeaderUnit,
-  normalizeHeader,
-} from "./csv/columns";
+import { type Column, type ColumnIndexes, findColumnIndexes, getHeaderUnit } from "./csv/columns";
+import { selectCostColumn } from "./csv/costColumn";
 import { parseCostUnit } from "./csv/costUnit";
 import { createConventionReader } from "./csv/createConventionReader";
 import { createDateCellReader } from "./csv/dateCell";
@@ -19,7 +13,7 @@ import {
 } from "./csv/importIssue";
 import { getNumberReadings, splitNumberCell } from "./csv/numberCell";
 import { type HoldingRow, type RowCells, type RowContext, readRow } from "./csv/readRow";
-import { readTable, type Table, type TableRow } from "./csv/readTable";
+import { ENCODING_MESSAGE, readTable, type Table, type TableRow } from "./csv/readTable";
 import { formatCalendarDate } from "./formatFigures";
 import { formatAmountInput } from "./lotForm";
 
@@ -30,48 +24,35 @@ export interface ParsedHoldings {
   questions: ImportQuestion[];
 }
 
-const COST_COLUMN_QUESTION_ID = "costColumn";
-const TOTAL_ROW_PATTERN = /^(sub|grand |account )?totals?:?$/i;
+const TOTAL_LABEL_PATTERN = /^(sub|grand |account |portfolio )?totals?( value| cost)?:?$/i;
 
-function selectCostColumn(
-  { headers }: Table,
-  answers: ImportAnswers,
-): { costIndex?: number; question?: ImportQuestion } {
-  const indexes = findCostIndexes(headers.map(normalizeHeader));
-  if (indexes.length === 1) return { costIndex: indexes[0] };
+function selectCells(
+  { line, cells }: TableRow,
+  indexes: ColumnIndexes,
+  costIndex: number,
+): RowCells {
+  const getCell = (column: Column): string => {
+    const index = indexes[column][0];
+    return index === undefined ? "" : (cells[index] ?? "");
+  };
   return {
-    costIndex: indexes.find((index) => String(index) === answers[COST_COLUMN_QUESTION_ID]),
-    question: {
-      id: COST_COLUMN_QUESTION_ID,
-      kind: "format",
-      prompt: "Which column has the cost per unit?",
-      options: indexes.map((index) => ({
-        value: String(index),
-        label: `${quoteCell(headers[index] ?? "")} (column ${index + 1})`,
-      })),
-    },
+    line,
+    symbol: getCell("symbol"),
+    quantity: getCell("quantity"),
+    cost: cells[costIndex] ?? "",
+    date: getCell("date"),
+    note: getCell("note"),
+    currency: getCell("currency"),
+    type: getCell("type"),
+    action: getCell("action"),
+    saleDate: getCell("saleDate"),
   };
 }
 
-function createCellSelector({ headers }: Table, costIndex: number): (row: TableRow) => RowCells {
-  const headerKeys = headers.map(normalizeHeader);
-  const indexByColumn = new Map(
-    COLUMNS.map((column) => [column, findColumnIndexes(headerKeys, column)[0]]),
-  );
-  return ({ line, cells }) => {
-    const getCell = (column: Column): string => cells[indexByColumn.get(column) ?? -1] ?? "";
-    return {
-      line,
-      symbol: getCell("symbol"),
-      quantity: getCell("quantity"),
-      cost: cells[costIndex] ?? "",
-      date: getCell("date"),
-      note: getCell("note"),
-      currency: getCell("currency"),
-      type: getCell("type"),
-      action: getCell("action"),
-    };
-  };
+function isTotalRow({ cells }: TableRow, symbol: string): boolean {
+  return symbol
+    ? TOTAL_LABEL_PATTERN.test(symbol)
+    : cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell));
 }
 
 /** Returns the error of a row whose cells may have shifted into the wrong columns. */
@@ -92,7 +73,7 @@ function createRowContext(
   table: Table,
   locale: string,
   answers: ImportAnswers,
-): Omit<RowContext, "headerUnit"> {
+): Pick<RowContext, "numberReader" | "dateReader"> {
   // Programs separate cells with commas only where numbers have a decimal point.
   const isPointExpected = table.delimiter === "," && getDecimalSeparator(locale) === ".";
   return {
@@ -116,6 +97,10 @@ function createRowContext(
   };
 }
 
+function refuseFile(rejection: Rejection, question?: ImportQuestion): ParsedHoldings {
+  return { rows: [], errors: [{ line: 0, ...rejection }], questions: question ? [question] : [] };
+}
+
 /** Reads lots from a CSV file. A row with an ambiguous value is an error until `answers` settle it. */
 export function parseHoldingsCsv(
   text: string,
@@ -123,30 +108,32 @@ export function parseHoldingsCsv(
   answers: ImportAnswers = {},
 ): ParsedHoldings {
   const table = readTable(text);
-  if (table instanceof Rejection) {
-    return { rows: [], errors: [{ line: 0, message: table.message }], questions: [] };
-  }
-  const { costIndex, question: costQuestion } = selectCostColumn(table, answers);
-  if (costIndex === undefined) {
-    const labels = costQuestion?.options.map(({ label }) => label).join(" or ");
-    const message = `The cost per unit is ambiguous: it could be ${labels}`;
-    const errors = [{ line: 0, message, questionId: COST_COLUMN_QUESTION_ID }];
-    return { rows: [], errors, questions: costQuestion ? [costQuestion] : [] };
-  }
+  if (table instanceof Rejection) return refuseFile(table);
+  const { headers } = table;
+  const indexes = findColumnIndexes(headers);
+  const { costColumn, question: costQuestion } = selectCostColumn(headers, indexes, answers);
+  if (costColumn instanceof Rejection) return refuseFile(costColumn, costQuestion);
+  const headerUnit = getHeaderUnit(headers[costColumn.index] ?? "");
+  if (headerUnit.includes("\uFFFD")) return refuseFile(new Rejection(`${ENCODING_MESSAGE}.`));
 
-  const errors: ImportError[] = [];
-  const selectCells = createCellSelector(table, costIndex);
-  const hasFittingRow = table.rows.some(({ cells }) => cells.length <= table.headers.length);
+  const errors = [...table.errors];
+  // A footnote is shorter than the header too, so only a row with a cost counts.
+  const hasFittingRow = table.rows.some(
+    ({ cells }) => cells.length <= headers.length && cells[costColumn.index],
+  );
   const intactRows: RowCells[] = [];
   for (const row of table.rows) {
     const message = getStructureError(row, table, hasFittingRow);
-    const cells = selectCells(row);
+    const cells = selectCells(row, indexes, costColumn.index);
     if (message) errors.push({ line: row.line, message });
-    else if (!TOTAL_ROW_PATTERN.test(cells.symbol)) intactRows.push(cells);
+    else if (!isTotalRow(row, cells.symbol)) intactRows.push(cells);
   }
 
-  const headerUnit = parseCostUnit(getHeaderUnit(table.headers[costIndex] ?? ""));
-  const context = { ...createRowContext(intactRows, table, locale, answers), headerUnit };
+  const context = {
+    ...createRowContext(intactRows, table, locale, answers),
+    headerUnit: parseCostUnit(headerUnit),
+    isTotalCost: costColumn.isTotal,
+  };
   const rows: HoldingRow[] = [];
   for (const cells of intactRows) {
     const row = readRow(cells, context);

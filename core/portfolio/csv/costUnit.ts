@@ -9,8 +9,10 @@ export interface CostUnit {
   exponent: number;
 }
 
+const DOLLAR_CURRENCIES = ["USD", "CAD", "AUD", "NZD", "HKD", "SGD", "TWD", "MXN", "CLP", "ARS"];
+
 const CURRENCIES_BY_SIGN = new Map([
-  ["$", ["USD", "CAD", "AUD", "NZD", "HKD", "SGD", "TWD", "MXN", "CLP", "ARS"]],
+  ["$", DOLLAR_CURRENCIES],
   ["US$", ["USD"]],
   ["$US", ["USD"]],
   ["C$", ["CAD"]],
@@ -49,6 +51,7 @@ export function parseCostUnit(text: string): CostUnit | undefined {
   const sign = text.toUpperCase().replace(/\.$/, "");
   const currencies = CURRENCIES_BY_SIGN.get(sign);
   if (currencies) return { currencies, exponent: 0 };
+  if (sign === "CENTS") return { currencies: [...DOLLAR_CURRENCIES, "EUR", "ZAR"], exponent: 2 };
   // Letter case matters first, because GBp is pence and GBP is pounds.
   const exactUnit = getCurrencyUnit(sign === "P" || sign === "PENCE" ? "GBp" : text);
   const { currency, exponent } = exactUnit.currency ? exactUnit : getCurrencyUnit(sign);

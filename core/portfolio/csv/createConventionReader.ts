@@ -48,12 +48,15 @@ export function createConventionReader(options: ConventionReaderOptions): Conven
 
   /** Returns one reading for each distinct value that `cell` can have in this file. */
   function getPossibleReadings(cell: string): Reading[] {
-    return (readingsByCell.get(cell) ?? [])
+    const readings = readingsByCell.get(cell) ?? [];
+    if (readings.length <= 1) return readings;
+    return readings
       .filter(({ convention }) => candidates.length === 0 || candidates.includes(convention))
       .filter(({ value }, index, all) => all.findIndex((other) => other.value === value) === index);
   }
 
   function buildQuestion(): ImportQuestion | undefined {
+    if (candidates.length === 1) return undefined;
     const cell = [...readingsByCell.keys()].find((text) => getPossibleReadings(text).length > 1);
     if (cell === undefined) return undefined;
     return {

@@ -2,7 +2,7 @@ import { DAY_MS } from "../../time/clock";
 import type { Reading } from "./createConventionReader";
 
 const MAX_CELL_LENGTH = 60;
-const TIME_PATTERN = /(?:t|,?\s+(?:at\s+)?)\d{1,2}:\d{2}.*$/;
+const TIME_PATTERN = /(?:t|,?\s+(?:at\s+)?)\d{1,2}:\d{2}.*$|t\d{6}z?$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 /** Day 0 of the serial numbers that spreadsheets store dates as. */
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
@@ -55,8 +55,8 @@ export function createDateCellReader(locale: string): (cell: string) => Reading[
 
   function getDatesByOrder(text: string): DatesByOrder {
     const inEveryOrder = (date?: string): DatesByOrder => ({ dmy: date, mdy: date, ymd: date });
-    if (/^\d{5}$/.test(text)) {
-      const timeMs = SERIAL_EPOCH_MS + Number(text) * DAY_MS;
+    if (/^\d{5}([.,]\d+)?$/.test(text)) {
+      const timeMs = SERIAL_EPOCH_MS + Number.parseInt(text, 10) * DAY_MS;
       return inEveryOrder(new Date(timeMs).toISOString().slice(0, 10));
     }
     const tokens = text

@@ -4,6 +4,8 @@ import type { Reading } from "./createConventionReader";
 
 // Groups: sign, unit, number with any exponent, unit. Spreadsheets mark text with an apostrophe.
 const CELL_PATTERN = /^'?([+\-−]?)([^\d.,+\-−]*)([+\-−]?[.,]?\d(?:.*\d)?[.,]?)([^\d]*)$/;
+/** Matches a number in stored form that has no reading as a grouped number, unlike 1.234. */
+const PLAIN_NUMBER_PATTERN = /^(0|[1-9]\d*)(\.(?!\d{3}$)\d*[1-9])?$/;
 const MAX_CELL_LENGTH = 80;
 
 /** Separates the number from the text around it: "$1,200.50" has the unit "$". */
@@ -20,6 +22,11 @@ export function splitNumberCell(cell: string): { number: string; unit: string } 
 
 /** Reads `number` with a decimal point and with a decimal comma. */
 export function getNumberReadings(number: string): Reading[] {
+  // Most cells take this path, which is several times faster.
+  if (PLAIN_NUMBER_PATTERN.test(number)) {
+    const reading = { convention: ".", value: number };
+    return number.includes(".") ? [reading] : [reading, { convention: ",", value: number }];
+  }
   // Spreadsheets write small prices such as 1.462E-05.
   const [, mantissa = "", exponent = ""] = /^(.*?)(e[+-]?\d{1,2})?$/i.exec(number) ?? [];
   const readings: Reading[] = [];

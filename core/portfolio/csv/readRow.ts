@@ -1,11 +1,12 @@
+import Big from "big.js";
 import type { TickerKind } from "../../prices/ticker";
-import { getFieldError, type LotFields } from "../holding";
-import type { Column } from "./columns";
+import { getFieldError, type LotFields, MAX_FRACTION_DIGITS } from "../holding";
 import { type CostUnit, convertToMajorUnit, parseCostUnit } from "./costUnit";
 import type { ConventionReader } from "./createConventionReader";
 import { unescapeFormula } from "./formulaEscape";
 import { quoteCell, Rejection } from "./importIssue";
 import { splitNumberCell } from "./numberCell";
+import { ENCODING_MESSAGE } from "./readTable";
 
 export interface HoldingRow extends LotFields {
   line: number;
@@ -17,13 +18,25 @@ export interface HoldingRow extends LotFields {
   currencies?: string[];
 }
 
-export type RowCells = Record<Column, string> & { line: number };
+export interface RowCells {
+  line: number;
+  symbol: string;
+  quantity: string;
+  cost: string;
+  date: string;
+  note: string;
+  currency: string;
+  type: string;
+  action: string;
+  saleDate: string;
+}
 
 export interface RowContext {
   numberReader: ConventionReader;
   dateReader: ConventionReader;
   /** The unit in the header of the cost column. */
   headerUnit: CostUnit | undefined;
+  isTotalCost: boolean;
 }
 
 const KIND_PATTERNS: [TickerKind, RegExp][] = [
@@ -35,23 +48,49 @@ const KIND_PATTERNS: [TickerKind, RegExp][] = [
 ];
 
 const SYMBOL_PATTERN = /^[A-Z0-9^][A-Z0-9.=&^_/-]{0,29}$/;
-const NON_PURCHASE_PATTERN = /\b(sell|sold|sale|withdraw|split)|^(s|short|dividend|fee)$/i;
+const PURCHASE_ACTION_PATTERN =
+  /^(you |market |limit |stop |stop limit |recurring )?(buy|bought|purchase|reinvest)|^(b|bot|bto|drip|long|hold)?$/i;
+/** A "Type" column can also have an asset, account or order type, so it passes unless it matches. */
+const NON_PURCHASE_TYPE_PATTERN =
+  /\b(sell|sold|sale|withdraw|split|transfer out)|^(s|short|send|fee|(cash )?dividend)$/i;
 const EMPTY_DATE_PATTERN = /^([-–—]*|n\/?a|null|none|various|unknown)$/i;
+
+/** Returns the message for a row that is not a purchase that is still held. */
+function getActionError({ action, type, saleDate }: RowCells): string | undefined {
+  if (!PURCHASE_ACTION_PATTERN.test(action)) return `${quoteCell(action)} is not a purchase`;
+  if (NON_PURCHASE_TYPE_PATTERN.test(type)) return `${quoteCell(type)} is not a purchase`;
+  return EMPTY_DATE_PATTERN.test(saleDate)
+    ? undefined
+    : `This lot was sold on ${quoteCell(saleDate)}`;
+}
+
+/** Rounds, because a quotient or a spreadsheet's binary fraction can have too many digits. */
+function getCostPerUnit(cost: string, quantity: string, { isTotalCost }: RowContext): string {
+  if (!isTotalCost && cost.length <= MAX_FRACTION_DIGITS) return cost;
+  return Big(cost)
+    .div(isTotalCost ? quantity : 1)
+    .round(MAX_FRACTION_DIGITS)
+    .toFixed();
+}
 
 function readQuantity(cell: string, symbol: string, context: RowContext): string | Rejection {
   const { number, unit } = splitNumberCell(cell);
   const isKnownUnit = /^(|shares?|units?)$/i.test(unit) || unit.toUpperCase() === symbol;
   const quantity = isKnownUnit ? context.numberReader.readCell(number) : null;
-  if (quantity !== null) return quantity;
-  return new Rejection(
-    cell ? `Quantity ${quoteCell(cell)} is not a number` : "Quantity is missing",
-  );
+  if (quantity === null) {
+    return new Rejection(
+      cell ? `Quantity ${quoteCell(cell)} is not a number` : "Quantity is missing",
+    );
+  }
+  if (quantity instanceof Rejection) return quantity;
+  const quantityError = getFieldError("quantity", quantity);
+  return quantityError ? new Rejection(quantityError) : quantity;
 }
 
 function readCost(
   cells: RowCells,
   context: RowContext,
-): Pick<HoldingRow, "costPerUnit" | "currencies"> | Rejection {
+): { amount: string; currencies?: string[] } | Rejection {
   if (!cells.cost) return new Rejection("Cost is missing. Enter 0 if there was none");
   const { number, unit: sign } = splitNumberCell(cells.cost);
   const signUnit = parseCostUnit(sign);
@@ -64,12 +103,12 @@ function readCost(
   }
   const units = [signUnit, context.headerUnit, columnUnit].filter((unit) => unit !== undefined);
   const [nearestUnit] = units;
-  if (!nearestUnit) return { costPerUnit: cost };
+  if (!nearestUnit) return { amount: cost };
   const currencies = nearestUnit.currencies.filter((currency) =>
     units.every((unit) => unit.currencies.includes(currency)),
   );
   if (currencies.length === 0) return new Rejection("The row names two different currencies");
-  return { costPerUnit: convertToMajorUnit(cost, nearestUnit.exponent), currencies };
+  return { amount: convertToMajorUnit(cost, nearestUnit.exponent), currencies };
 }
 
 function readDate(cell: string, context: RowContext): string | Rejection | undefined {
@@ -79,17 +118,16 @@ function readDate(cell: string, context: RowContext): string | Rejection | undef
 }
 
 export function readRow(cells: RowCells, context: RowContext): HoldingRow | Rejection {
-  if ((cells.symbol + cells.cost + cells.date + cells.note).includes("\uFFFD")) {
-    return new Rejection("A character is unreadable. Save the file as CSV UTF-8");
+  if ((cells.symbol + cells.quantity + cells.cost + cells.date + cells.note).includes("\uFFFD")) {
+    return new Rejection(ENCODING_MESSAGE);
   }
   const symbol = cells.symbol.toUpperCase().replace(/^['$]/, "");
   if (!symbol) return new Rejection("Symbol is missing");
   if (!SYMBOL_PATTERN.test(symbol)) {
     return new Rejection(`${quoteCell(cells.symbol)} is not a ticker symbol`);
   }
-  if (NON_PURCHASE_PATTERN.test(cells.action)) {
-    return new Rejection(`${quoteCell(cells.action)} is not a purchase`);
-  }
+  const actionError = getActionError(cells);
+  if (actionError) return new Rejection(actionError);
   const quantity = readQuantity(cells.quantity, symbol, context);
   if (quantity instanceof Rejection) return quantity;
   const cost = readCost(cells, context);
@@ -97,13 +135,19 @@ export function readRow(cells: RowCells, context: RowContext): HoldingRow | Reje
   const purchaseDate = readDate(cells.date, context);
   if (purchaseDate instanceof Rejection) return purchaseDate;
   const note = unescapeFormula(cells.note);
+  const costPerUnit = getCostPerUnit(cost.amount, quantity, context);
 
   const fieldError =
-    getFieldError("quantity", quantity) ??
-    getFieldError("costPerUnit", cost.costPerUnit) ??
-    getFieldError("note", note);
+    getFieldError("costPerUnit", costPerUnit) ?? (note && getFieldError("note", note));
   if (fieldError) return new Rejection(fieldError);
-  const kind = KIND_PATTERNS.find(([, pattern]) => pattern.test(cells.type))?.[0];
-  const { line } = cells;
-  return { line, symbol, kind, quantity, ...cost, purchaseDate, note: note || undefined };
+  return {
+    line: cells.line,
+    symbol,
+    kind: KIND_PATTERNS.find(([, pattern]) => pattern.test(cells.type))?.[0],
+    quantity,
+    costPerUnit,
+    currencies: cost.currencies,
+    purchaseDate,
+    note: note || undefined,
+  };
 }
