@@ -1,6 +1,7 @@
 export interface PickedFile {
   name: string;
   sizeBytes: number;
+  /** Decodes UTF-8, or UTF-16 with a byte order mark. Can be called once. */
   readText(): Promise<string>;
 }
 

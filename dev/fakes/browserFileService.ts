@@ -1,3 +1,4 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import type { FileService } from "@/services/fileService";
 
 /** Picks with the browser's file chooser and shares by downloading. */
@@ -8,9 +9,9 @@ export const browserFileService: FileService = {
       input.addEventListener("cancel", () => resolve(null));
       input.addEventListener("change", () => {
         const file = input.files?.[0];
-        resolve(
-          file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null,
-        );
+        if (!file) return resolve(null);
+        const readText = async (): Promise<string> => legacyHookDecode(await file.arrayBuffer());
+        resolve({ name: file.name, sizeBytes: file.size, readText });
       });
       input.click();
     }),
