@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
+import { HoldingsSheet } from "@/components/portfolio/HoldingsSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
 import { LARGE_FONT_SCALE } from "@/constants/layout";
 import { formatLongDate } from "@/core/format/formatLongDate";
 import { formatClockTime } from "@/core/format/formatTime";
@@ -41,7 +41,7 @@ export function RestorePreviewSheet({
   const time = formatClockTime(backup.createdAt, tzOffsetMin);
 
   return (
-    <Sheet
+    <HoldingsSheet
       title="Restore this backup?"
       onClose={onClose}
       footer={<Button label="Replace my data" isLoading={isRestoring} onPress={onConfirm} />}
@@ -90,7 +90,7 @@ export function RestorePreviewSheet({
         icon="alert-outline"
         text="The backup replaces all of these and your settings. This can't be undone."
       />
-    </Sheet>
+    </HoldingsSheet>
   );
 }
 

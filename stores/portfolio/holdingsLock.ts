@@ -1,4 +1,4 @@
-import { Subscription } from "rxjs";
+import { firstValueFrom, Subscription } from "rxjs";
 import type { AuthenticationResult } from "@/services/biometricsService";
 import type { Runtime } from "../runtime";
 
@@ -23,6 +23,8 @@ export async function authorizeHoldingsAccess(runtime: Runtime): Promise<boolean
   const { holdingsLock, holdingsAccess } = runtime.stores;
   if (!holdingsLock.getState().isEnabled || holdingsAccess.getState().isAuthenticated) return true;
   if (!isOwnerConfirmed(await authenticate(runtime, "Unlock your holdings"))) return false;
+  // The result can arrive after the app has left the foreground, and nothing would lock it again.
+  if (!(await firstValueFrom(runtime.services.device.isActive$))) return false;
   holdingsAccess.setState({ isAuthenticated: true });
   return true;
 }

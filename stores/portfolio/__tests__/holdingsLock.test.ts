@@ -47,6 +47,15 @@ describe("with the lock on", () => {
     expect(await authorizeHoldingsAccess(runtime)).toBe(false);
   });
 
+  test("stays locked if the app is in the background when the prompt succeeds", async () => {
+    leaveAndReturn();
+    setPromptResult("succeeded");
+    const authorization = authorizeHoldingsAccess(runtime);
+    runtime.phone.state.setState({ screen: "home" });
+    await authorization;
+    expect(runtime.stores.holdingsAccess.getState().isAuthenticated).toBe(false);
+  });
+
   test("is locked after a relaunch", async () => {
     await runtime.persistence.flushWrites();
     runtime = await createTestRuntime({}, runtime.phone);
