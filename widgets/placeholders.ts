@@ -1,5 +1,6 @@
 import { getWidgetPalette } from "../constants/widgetPalette";
 import { buildDeepLink } from "../core/deepLinks";
+import { serializeTickers } from "../core/widgets/serializeTickers";
 import type { WidgetPropsByName, WidgetTicker } from "../core/widgets/widgetProps";
 
 const RISING_POINTS = [4, 0, 18, 26, 20, 38, 33, 52, 46, 44, 63, 58, 76, 70, 100, 92];
@@ -61,8 +62,8 @@ const headlines = [
 
 /** What the widget gallery shows until the app has written its first snapshot. */
 export const PLACEHOLDERS: WidgetPropsByName = {
-  TickerWidget: { palette, url, tickers, showsChart: false },
-  ChartWidget: { palette, url, tickers, showsChart: true },
+  TickerWidget: { palette, url, ...serializeTickers(tickers), showsChart: false },
+  ChartWidget: { palette, url, ...serializeTickers(tickers), showsChart: true },
   WatchlistWidget: { palette, url, tickers },
   NewsWidget: { palette, url, headlines },
 };

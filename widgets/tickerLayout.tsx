@@ -1,6 +1,10 @@
 import type { WidgetEnvironment } from "expo-widgets";
 import type { ReactElement } from "react";
-import type { SymbolConfiguration, TickerWidgetProps } from "../core/widgets/widgetProps";
+import type {
+  SymbolConfiguration,
+  TickerWidgetProps,
+  WidgetTicker,
+} from "../core/widgets/widgetProps";
 import type { FontWeight, LayoutGlobals } from "./layoutGlobals";
 
 declare const { AccessoryWidgetBackground, Chart, HStack, Image, Mask, Rectangle }: LayoutGlobals;
@@ -20,7 +24,8 @@ export function TickerLayout(
   const colors = props.palette[isFullColor ? (environment.colorScheme ?? "light") : "monochrome"];
   const pickedId = environment.configuration?.symbol ?? "";
   const isPicked = pickedId.includes(":");
-  const selection = isPicked ? props.tickers.find(({ id }) => id === pickedId) : props.tickers[0];
+  const tickerJson = props.tickerJsonById[isPicked ? pickedId : props.firstTickerId];
+  const selection: WidgetTicker | undefined = tickerJson && JSON.parse(tickerJson);
 
   const createGradient = (stops: string[], startY: number, endY: number) =>
     ({
@@ -57,7 +62,7 @@ export function TickerLayout(
   );
 
   if (!selection) {
-    const isRemoved = props.tickers.length > 0;
+    const isRemoved = props.firstTickerId !== "";
     const icon = (
       <Image
         systemName={isRemoved ? "questionmark.circle" : "plus.circle"}

@@ -5,6 +5,7 @@ import type { Ticker } from "../prices/ticker";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/clock";
 import { getLocalMidnightMs } from "../time/localDay";
 import { type FormattedTicker, formatWidgetTicker } from "./formatWidgetTicker";
+import { serializeTickers } from "./serializeTickers";
 import type {
   TimelineEntry,
   WidgetHeadline,
@@ -115,9 +116,14 @@ export function buildWidgetSnapshot(input: WidgetInput): WidgetSnapshot {
         palette,
         url,
         showsChart: false,
-        tickers: all.map((ticker) => ({ ...ticker, points: [] })),
+        ...serializeTickers(all.map((ticker) => ({ ...ticker, points: [] }))),
       })),
-      ChartWidget: buildTimeline((all) => ({ palette, url, showsChart: true, tickers: all })),
+      ChartWidget: buildTimeline((all) => ({
+        palette,
+        url,
+        showsChart: true,
+        ...serializeTickers(all),
+      })),
       WatchlistWidget: buildTimeline((all) => ({
         palette,
         url,

@@ -54,8 +54,15 @@ export interface WatchlistWidgetProps {
 }
 
 /** A widget kind has one timeline, so its props carry every ticker and the layout selects one. */
-export interface TickerWidgetProps extends WatchlistWidgetProps {
+export interface TickerWidgetProps extends Omit<WatchlistWidgetProps, "tickers"> {
   showsChart: boolean;
+  /** Empty for an empty watchlist. */
+  firstTickerId: string;
+  /**
+   * Each `WidgetTicker` as JSON. The extension, which iOS limits to about 30 MB, converts all props
+   * for every render; this way it creates objects only for the ticker that it draws.
+   */
+  tickerJsonById: Record<string, string>;
 }
 
 export interface WidgetHeadline {

@@ -4,7 +4,8 @@ import { buildSnapshot, createHeadline } from "./fixtures";
 
 function getTickerAfter(quote, elapsedMs) {
   const entries = buildSnapshot([quote]).timelines.ChartWidget;
-  return entries.findLast(({ displayAt }) => displayAt <= NOW_MS + elapsedMs).props.tickers[0];
+  const { props } = entries.findLast(({ displayAt }) => displayAt <= NOW_MS + elapsedMs);
+  return JSON.parse(props.tickerJsonById[quote.tickerId]);
 }
 
 describe("buildWidgetSnapshot", () => {

@@ -36,7 +36,7 @@ afterEach(() => {
 describe("refreshInBackground", () => {
   it("writes fresh prices for the stored watchlist", async () => {
     const timelines = await runTask(await launchInBackground());
-    expect(timelines.ChartWidget[0].props.tickers).toMatchObject([
+    expect(timelines.WatchlistWidget[0].props.tickers).toMatchObject([
       {
         symbol: "BTC",
         change: expect.stringContaining("%"),
@@ -56,7 +56,7 @@ describe("refreshInBackground", () => {
   it("writes the prices when a feed never answers", async () => {
     jest.mocked(fetch).mockReturnValue(new Promise(() => {}));
     const timelines = await runTask(await launchInBackground());
-    expect(timelines.ChartWidget[0].props.tickers[0].caption).toBe("as of 12:00");
+    expect(timelines.WatchlistWidget[0].props.tickers[0].caption).toBe("as of 12:00");
   });
 
   it("keeps the last price, dimmed, when the source does not answer", async () => {
@@ -66,7 +66,7 @@ describe("refreshInBackground", () => {
       buildQuote("crypto:BTC", { updatedAt: TEST_START_MS - 3_600_000 }),
     ]);
     const timelines = await runTask(runtime);
-    expect(timelines.ChartWidget[0].props.tickers).toMatchObject([
+    expect(timelines.WatchlistWidget[0].props.tickers).toMatchObject([
       { price: "$110.00", caption: "as of 11:00", isDimmed: true },
     ]);
   });

@@ -18,7 +18,7 @@ async function startApp(screen = "app") {
     ...runtime,
     writeSnapshot,
     getSnapshot: () => writeSnapshot.mock.lastCall[0],
-    getProps: (name = "TickerWidget") => writeSnapshot.mock.lastCall[0].timelines[name][0].props,
+    getProps: () => writeSnapshot.mock.lastCall[0].timelines.WatchlistWidget[0].props,
     receivePrice: (price) =>
       runtime.stores.quotes.applyQuotes([buildQuote("crypto:BTC", { price })]),
   };
