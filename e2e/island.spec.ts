@@ -4,6 +4,7 @@ import {
   advanceToNextNoon,
   fetchRelayIslandState,
   getLockScreenActivity,
+  recordPushTimesMs,
   startIsland,
 } from "./support/island";
 
@@ -35,17 +36,28 @@ test("acceptance check 3: with change only, the pill shows only the change", asy
 test("acceptance check 4: Lock Screen prices change every 10 s for a minute", async ({
   preview,
 }) => {
+  const pushTimesMs = recordPushTimesMs(preview);
   await preview.openApp({ tickerIds: BTC });
   await startIsland(preview);
   await preview.showScreen("Lock Screen");
+  await expect.poll(() => pushTimesMs.length).toBeGreaterThan(0);
   const price = getLockScreenActivity(preview).getByText(/^\$[\d,.]+$/);
 
   for (let updateCount = 0; updateCount < 6; updateCount++) {
     const previousPrice = await price.innerText();
-    // The rest of the 10 s passes in real time, in which the fake feed sends one price a second.
-    await preview.advanceClock(8.5 * SECOND_MS);
+    // The last seconds pass in real time, so that the relay's schedule decides when it pushes.
+    const remainingMs = Math.max(...pushTimesMs) + 8.5 * SECOND_MS - (await preview.getNowMs());
+    await preview.advanceClock(Math.max(remainingMs, 0));
     await expect(price).not.toHaveText(previousPrice);
   }
+
+  // Timestamps are whole seconds, and a busy machine can delay a single push.
+  const gapsSec = pushTimesMs
+    .slice(1)
+    .map((timeMs, index) => (timeMs - pushTimesMs[index]) / SECOND_MS);
+  const medianGapSec = gapsSec.toSorted((a, b) => a - b)[Math.floor(gapsSec.length / 2)];
+  expect(medianGapSec).toBe(10);
+  expect(Math.max(...gapsSec)).toBeLessThanOrEqual(13);
 });
 
 test("acceptance check 5: airplane mode dims the island, and it recovers", async ({ preview }) => {

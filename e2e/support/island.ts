@@ -1,7 +1,8 @@
 import { expect, type Locator } from "@playwright/test";
 import type { IslandState, Registration } from "@/core/island/registration";
-import { DAY_MS, HOUR_MS } from "@/core/time/clock";
-import { GATEWAY_URL } from "./addresses";
+import { DAY_MS, HOUR_MS, SECOND_MS } from "@/core/time/clock";
+import type { ServerEvent } from "@/dev/protocol";
+import { CONTROL_URL, GATEWAY_URL } from "./addresses";
 import type { Preview } from "./preview";
 
 const NEW_YORK_NOON_UTC_MS = 17 * HOUR_MS;
@@ -34,6 +35,20 @@ export async function fetchRelayIslandState(
   const url = `${GATEWAY_URL}/relay/registration`;
   const response = await preview.page.request.put(url, { data: registration });
   return (await response.json()).islandState;
+}
+
+/** Returns a list that receives the timestamp of each island push. Call it before `openApp`. */
+export function recordPushTimesMs(preview: Preview): number[] {
+  const pushTimesMs: number[] = [];
+  preview.page.on("websocket", (socket) => {
+    if (new URL(socket.url()).host !== new URL(CONTROL_URL).host) return;
+    socket.on("framereceived", ({ payload }) => {
+      const event: ServerEvent = JSON.parse(payload.toString());
+      if (event.type !== "push" || event.push.pushType !== "liveactivity") return;
+      pushTimesMs.push(Number(event.push.payload.aps.timestamp) * SECOND_MS);
+    });
+  });
+  return pushTimesMs;
 }
 
 export function getLockScreenActivity(preview: Preview): Locator {
