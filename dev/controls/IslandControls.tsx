@@ -3,6 +3,8 @@ import { useStore } from "zustand";
 import { FREE_SECONDS_PER_DAY } from "@/core/island/registration";
 import { HOUR_MS } from "@/core/time/clock";
 import type { DevEnvironmentProps } from "@/dev/devEnvironment";
+import { useDisplayedActivity } from "@/dev/fakes/useDisplayedActivity";
+import { SmallPresentations } from "@/dev/layouts/SmallPresentations";
 import { useRuntime } from "@/hooks/useRuntime";
 import { getLocalTime } from "@/stores/island/freeTime";
 import { ControlButton, ControlChoice, ControlNote, ControlSection } from "./ControlSection";
@@ -21,6 +23,7 @@ export function IslandControls({ environment }: DevEnvironmentProps): ReactEleme
   const { areActivitiesEnabled, isTokenWithheld } = useStore(liveActivity.state);
   const sessionState = useStore(islandSession, (session) => session.state);
   const relayStatus = useStore(islandStatus, (status) => status.relayStatus);
+  const activity = useDisplayedActivity(phone, liveActivity);
   const statusText = `Session: ${sessionState}. Last request to the relay: ${relayStatus}.`;
 
   // The relay reads the count only when an activity starts.
@@ -64,6 +67,12 @@ export function IslandControls({ environment }: DevEnvironmentProps): ReactEleme
         onPress={toggleActivities}
       />
       <ControlNote>{statusText}</ControlNote>
+      {activity && (
+        <>
+          <ControlNote>The minimal island, and Apple Watch and CarPlay:</ControlNote>
+          <SmallPresentations clock={phone.clock} activity={activity} onOpenUrl={phone.openApp} />
+        </>
+      )}
     </ControlSection>
   );
 }

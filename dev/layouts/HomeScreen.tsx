@@ -1,7 +1,6 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { WidgetFamily } from "expo-widgets";
 import { type ReactElement, useState } from "react";
-import { Pressable, ScrollView, StyleSheet, Text, useColorScheme, View } from "react-native";
+import { Image, Pressable, ScrollView, StyleSheet, Text, useColorScheme, View } from "react-native";
 import { useStore } from "zustand";
 import { FONT_FAMILIES } from "@/constants/typography";
 import type { FakeWidgetService } from "@/dev/fakes/createFakeWidgetService";
@@ -12,6 +11,11 @@ import { APPEARANCES, type AppearanceName } from "./layOutWidget";
 import { Wallpaper } from "./Wallpaper";
 import { WidgetView } from "./WidgetView";
 
+const APP_ICONS = {
+  light: require("@/assets/images/ios-light.png"),
+  dark: require("@/assets/images/ios-dark.png"),
+  tinted: require("@/assets/images/ios-tinted.png"),
+};
 const HOME_FAMILIES: WidgetFamily[] = ["systemSmall", "systemMedium", "systemLarge"];
 const FAMILIES_BY_APPEARANCE: Record<AppearanceName, WidgetFamily[]> = {
   Light: HOME_FAMILIES,
@@ -67,13 +71,11 @@ export function HomeScreen({ phone, widgets }: HomeScreenProps): ReactElement {
         ))}
       </ScrollView>
       <View style={styles.dock}>
-        <Pressable
-          role="button"
-          aria-label="Open Skerry"
-          style={styles.appIcon}
-          onPress={() => phone.openApp()}
-        >
-          <MaterialCommunityIcons name="chart-line-variant" size={32} color="#FFFFFF" />
+        <Pressable role="button" aria-label="Open Skerry" onPress={() => phone.openApp()}>
+          <Image
+            source={APP_ICONS[appearanceName === "Tinted" ? "tinted" : appearance.colorScheme]}
+            style={styles.appIcon}
+          />
         </Pressable>
         <View style={styles.choices}>
           <ChoiceRow
@@ -126,13 +128,6 @@ const styles = StyleSheet.create({
     borderRadius: 30,
     backgroundColor: "#FFFFFF24",
   },
-  appIcon: {
-    width: 56,
-    height: 56,
-    borderRadius: 14,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: "#1660A6",
-  },
+  appIcon: { width: 56, height: 56, borderRadius: 13 },
   choices: { flex: 1, gap: 4 },
 });
