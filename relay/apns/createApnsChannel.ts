@@ -1,4 +1,4 @@
-import { mergeMap, Subject } from "rxjs";
+import pLimit from "p-limit";
 import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { classifyFailure, type Failure } from "@/relay/apns/classifyFailure";
@@ -21,11 +21,6 @@ export interface ApnsChannel {
   sendPush(push: Push): Promise<PushOutcome>;
   getStatus(): ApnsStatus;
   close(): Promise<void>;
-}
-
-interface QueuedPush {
-  push: Push;
-  resolve(outcome: PushOutcome): void;
 }
 
 export function createApnsChannel(
@@ -98,14 +93,10 @@ export function createApnsChannel(
     return failure?.outcome ?? { type: "accepted" };
   }
 
-  const queue = new Subject<QueuedPush>();
-  const concurrency = config.connectionCount * MAX_STREAMS_PER_CONNECTION;
-  queue
-    .pipe(mergeMap(({ push, resolve }) => deliverPush(push).then(resolve), concurrency))
-    .subscribe();
+  const limitConcurrency = pLimit(config.connectionCount * MAX_STREAMS_PER_CONNECTION);
 
   return {
-    sendPush: (push) => new Promise((resolve) => queue.next({ push, resolve })),
+    sendPush: (push) => limitConcurrency(deliverPush, push),
     getStatus: () => status,
     close: () => connections.close(),
   };

@@ -4,8 +4,8 @@ import { build } from "esbuild";
 
 const RELAY_DIRECTORY = path.join(__dirname, "..");
 
-/** With the default limit of several GB, V8 lets the heap grow to four times the live data. */
-export const HEAP_LIMIT_FLAG = "--max-old-space-size=512";
+/** Below a limit of 2048 MB, V8 lets the heap grow to twice the live data instead of four times. */
+export const HEAP_LIMIT_FLAG = "--max-old-space-size=2000";
 
 /** Writes a directory that runs with Node alone. Returns the paths of the bundled files. */
 export async function buildRelay(

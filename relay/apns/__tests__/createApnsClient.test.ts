@@ -151,7 +151,9 @@ it("reports a dropped connection as unavailable", async () => {
 
 it("drops the queued pushes whose deadline passes while 50 are in flight", async () => {
   const sends = Array.from({ length: 80 }, () => sendPush({ sendDeadlineAt: nowMs + 3000 }));
-  nowMs += 3001;
+  server.exchanges$.subscribe(() => {
+    nowMs += 3001;
+  });
   await Promise.all(sends);
 
   expect(exchanges).toHaveLength(50);
