@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import Animated, { type DerivedValue, useDerivedValue } from "react-native-reanimated";
 import { FONT_FAMILIES } from "@/constants/typography";
@@ -25,7 +25,7 @@ interface CandleReadoutProps {
 }
 
 /** The values of one candle. VoiceOver gets them from the chart instead. */
-export function CandleReadout({
+export const CandleReadout = memo(function CandleReadout({
   candle,
   numberFormat,
   isWrapped,
@@ -63,7 +63,7 @@ export function CandleReadout({
       </View>
     </View>
   );
-}
+});
 
 interface PriceValueProps extends Omit<CandleReadoutProps, "isWrapped"> {
   field: (typeof PRICE_FIELDS)[number];

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   type DerivedValue,
@@ -27,7 +27,11 @@ interface CrosshairProps {
 }
 
 /** Consists of views that move by transforms, so that the SVG below is not drawn again. */
-export function Crosshair({ target, layout, numberFormat }: CrosshairProps): ReactElement {
+export const Crosshair = memo(function Crosshair({
+  target,
+  layout,
+  numberFormat,
+}: CrosshairProps): ReactElement {
   const { colors } = useAppTheme();
   const x = useDerivedValue(() => target.get()?.x ?? 0);
   const y = useDerivedValue(() => target.get()?.y ?? 0);
@@ -61,7 +65,7 @@ export function Crosshair({ target, layout, numberFormat }: CrosshairProps): Rea
       />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   vertical: { position: "absolute", top: 0, left: -0.5, width: 1 },

@@ -30,14 +30,12 @@ export function PriceHeader({ tickerId, ticker }: PriceHeaderProps): ReactElemen
       <View style={styles.nameRow}>
         {ticker && (
           <>
-            <AppText tone="muted" numberOfLines={2} style={styles.name}>
+            <AppText tone="muted" numberOfLines={3} style={styles.name}>
               {ticker.name}
             </AppText>
             <Badge label={LABEL_BY_KIND[ticker.kind]} />
           </>
         )}
-        <MarketBadge quote={quote} />
-        {quote?.staleSince && <UpdatedBadge updatedAt={quote.staleSince} />}
       </View>
       {quote ? <PriceLines quote={quote} /> : <MissingPrice />}
     </View>
@@ -58,14 +56,18 @@ function PriceLines({ quote }: { quote: DisplayQuote }): ReactElement {
       <PriceText price={price} variant="hero" tone={stale ? "muted" : "default"}>
         {formatQuotePrice(quote, locale)}
       </PriceText>
-      <AppText tone="muted" isNumeric>
-        <AppText weight="semibold" tone={changeTone} isNumeric>
-          {changePct === null
-            ? MISSING_VALUE
-            : `${changeValue} (${formatChangePercent(changePct, locale)})`}
-        </AppText>{" "}
-        since midnight
-      </AppText>
+      <View style={styles.changeRow}>
+        <AppText tone="muted" isNumeric style={styles.change}>
+          <AppText weight="semibold" tone={changeTone} isNumeric style={styles.change}>
+            {changePct === null
+              ? MISSING_VALUE
+              : `${changeValue} (${formatChangePercent(changePct, locale)})`}
+          </AppText>{" "}
+          since midnight
+        </AppText>
+        <MarketBadge quote={quote} />
+        {quote.staleSince !== null && <UpdatedBadge updatedAt={quote.staleSince} />}
+      </View>
     </>
   );
 }
@@ -94,15 +96,15 @@ function MissingPrice(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { alignItems: "flex-start" },
-  nameRow: {
-    minHeight: 22,
+  nameRow: { minHeight: 22, maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 6 },
+  changeRow: {
     maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 6,
-    rowGap: 2,
   },
-  name: { flexShrink: 1, fontSize: 15 },
+  change: { flexShrink: 1, fontSize: 15 },
+  name: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
   skeleton: { height: 70, justifyContent: "space-evenly" },
 });

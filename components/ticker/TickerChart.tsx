@@ -96,7 +96,7 @@ function ChartFailure({ isOnline, onRetry }: ChartFailureProps): ReactElement {
       message={
         isOnline
           ? "The price source isn't answering right now."
-          : "The chart loads as soon as you're back online."
+          : "The chart loads when you reconnect."
       }
     >
       <Button isCompact mode="tonal" icon="refresh" label="Try again" onPress={onRetry} />

@@ -7,7 +7,7 @@ import { clampValue, getCandleX, getVisibleRange, type Viewport } from "./viewpo
 const MIN_BAR_PITCH = 1.5;
 const BODY_RATIO = 0.7;
 const WICK_RATIO = 0.18;
-const MAX_WICK_WIDTH = 1.5;
+const MAX_WICK_WIDTH = 1.4;
 
 /** SVG path data in device pixels. Integer coordinates keep the edges sharp and the text short. */
 export interface CandlePaths {
@@ -62,7 +62,7 @@ export function buildCandlePaths(
   const bars = buildBars(candles, viewport, groupSize, plotWidth);
 
   const pitch = candlePitch * groupSize * pixelRatio;
-  const wickWidth = Math.floor(clampValue(pitch * WICK_RATIO, 1, MAX_WICK_WIDTH * pixelRatio));
+  const wickWidth = Math.round(clampValue(pitch * WICK_RATIO, 1, MAX_WICK_WIDTH * pixelRatio));
   // The body extends equally on both sides of the wick.
   const overhang = Math.max(Math.round((pitch * BODY_RATIO - wickWidth) / 2), 0);
   const bodyWidth = wickWidth + 2 * overhang;

@@ -1,5 +1,7 @@
 export const DEFAULT_VISIBLE_COUNT = 48;
 export const MIN_VISIBLE_COUNT = 12;
+/** A shorter series leaves the left of the plot empty, instead of getting wider candles. */
+const SHORT_SERIES_COUNT = 20;
 
 /** The horizontal window, in candles. Both fields can be fractional. */
 export interface Viewport {
@@ -26,7 +28,7 @@ export function getMaxScrollOffset(visibleCount: number, candleCount: number): n
 
 export function clampViewport(viewport: Viewport, candleCount: number): Viewport {
   "worklet";
-  const maxVisibleCount = Math.max(candleCount, DEFAULT_VISIBLE_COUNT);
+  const maxVisibleCount = Math.max(candleCount, SHORT_SERIES_COUNT);
   const visibleCount = clampValue(viewport.visibleCount, MIN_VISIBLE_COUNT, maxVisibleCount);
   const maxScrollOffset = getMaxScrollOffset(visibleCount, candleCount);
   return { visibleCount, scrollOffset: clampValue(viewport.scrollOffset, 0, maxScrollOffset) };

@@ -1,4 +1,5 @@
 import { getTickerPath } from "@/core/deepLinks";
+import { MINUTE_MS } from "@/core/time/clock";
 import { openChart, stubCoinbaseCandles } from "../support/chart";
 import { expect } from "../support/fixtures";
 import { scene } from "./scene";
@@ -33,6 +34,12 @@ scene("ticker", async ({ preview, capture }) => {
   await capture("ticker-zoomed-out");
 
   await preview.setAirplaneMode(true);
+  await preview.showScreen("Home Screen");
+  await preview.advanceClock(10 * MINUTE_MS);
+  await preview.showScreen("Skerry");
+  await expect(preview.getText("The chart is out of date")).toBeVisible();
+  await capture("ticker-out-of-date");
+
   await preview.app.getByRole("radio", { name: "1h" }).click();
   await expect(preview.getButton("Try again")).toBeVisible();
   await capture("ticker-offline");
@@ -76,6 +83,7 @@ scene("ticker without candles", async ({ preview, capture }) => {
   await stubCoinbaseCandles(preview, []);
   await preview.openApp({ path: getTickerPath("crypto:ETH") });
   await expect(preview.getText("No chart data")).toBeVisible();
+  await expect(preview.getText("Ethereum")).toBeVisible();
   await capture("ticker-no-data");
 });
 
