@@ -70,9 +70,13 @@ export function useChartModel(inputs: ChartModelInputs): ChartModel {
     () => fitPriceRange([...head, ...tail], initialViewport, fractionDigits) ?? lastCandle,
   );
 
+  // Both updates are scheduled in one batch, so no frame shows a new tail with the old head.
   useEffect(() => {
-    sharedTail.set(tail);
-    candleCount.set(totalCount);
+    scheduleOnUI(() => {
+      "worklet";
+      sharedTail.set(tail);
+      candleCount.set(totalCount);
+    });
   }, [sharedTail, tail, candleCount, totalCount]);
 
   useEffect(() => {

@@ -29,14 +29,14 @@ export function buildPriceLabels(
     }));
 }
 
-/** Of two candles with the same rank, the older one wins. */
+/** Of two candles with the same rank, the newer one wins. */
 function outranksNeighbors(candles: ChartCandle[], index: number, minDistance: number): boolean {
   "worklet";
   const rank = candles[index]?.timeRank ?? 0;
   for (let distance = 1; distance < minDistance; distance += 1) {
     const older = candles[index + distance];
     const newer = candles[index - distance];
-    if ((older && older.timeRank >= rank) || (newer && newer.timeRank > rank)) return false;
+    if ((older && older.timeRank > rank) || (newer && newer.timeRank >= rank)) return false;
   }
   return true;
 }

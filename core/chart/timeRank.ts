@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/clock";
 /** Each period is a multiple of the one before, so that labels of one rank are evenly spaced. */
 const PERIODS_MS = [
   ...[1, 5, 15, 30].map((minutes) => minutes * MINUTE_MS),
-  ...[1, 2, 4, 12].map((hours) => hours * HOUR_MS),
+  ...[1, 3, 6, 12].map((hours) => hours * HOUR_MS),
   ...[1, 2, 4, 8, 16].map((days) => days * DAY_MS),
 ];
 

@@ -74,6 +74,11 @@ describe("time labels", () => {
     expect(texts).toEqual(["Jan 13", "Jan 14", "Jan 15", "Jan 18", "Jan 19"]);
   });
 
+  test("divide a whole day of 1-minute candles evenly", () => {
+    const candles = buildCandles(1440, Date.UTC(2027, 0, 14, 3, 13));
+    expect(getTimeTexts(candles)).toEqual(["Jan 14", "06:00", "12:00", "18:00"]);
+  });
+
   test("never overlap or exceed their pool", () => {
     const candles = convertCandles([...Array(60).keys()].flatMap(buildSession));
     const arbitraryViewport = fc.record({
