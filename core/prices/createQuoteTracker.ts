@@ -13,8 +13,6 @@ export interface QuoteTracker {
   getQuote(tickerId: string, tzOffsetMin: number): Quote | undefined;
   /** Every accepted price or confirmation. Completes on `stop`. */
   sourceQuotes$: Observable<SourceQuote[]>;
-  /** Returns when the source last confirmed any tracked price. */
-  getLastSuccessAt(sourceId: SourceId): number | null;
   stop(): void;
 }
 
@@ -26,7 +24,6 @@ export interface QuoteTrackerOptions {
 interface SourceTracker {
   tickers: ReadonlyMap<string, TrackedTicker>;
   setTickerIds(tickerIds: string[]): void;
-  getLastSuccessAt(): number | null;
 }
 
 function createSourceTracker(
@@ -37,12 +34,10 @@ function createSourceTracker(
   const tickers = new Map<string, TrackedTicker>();
   const seriesLoader = createSeriesLoader(source, clock);
   let subscription: Subscription | undefined;
-  let lastSuccessAt: number | null = null;
 
   function acceptQuote(quote: SourceQuote): boolean {
     const ticker = tickers.get(quote.tickerId);
     if (!ticker?.acceptQuote(quote)) return false;
-    lastSuccessAt = quote.updatedAt;
     // Only a price triggers a lookup, so unknown symbols and failing sources cause none.
     seriesLoader.requestSeries(quote.tickerId);
     return true;
@@ -73,7 +68,7 @@ function createSourceTracker(
     subscription = source.subscribeToQuotes([...tickerIdSet]).subscribe(handleQuotes);
   }
 
-  return { tickers, setTickerIds, getLastSuccessAt: () => lastSuccessAt };
+  return { tickers, setTickerIds };
 }
 
 /** Turns the sources' prices into quotes for display, at any time zone offset. */
@@ -100,7 +95,6 @@ export function createQuoteTracker({ sources, clock }: QuoteTrackerOptions): Quo
         .get(tickerId)
         ?.getQuote(tzOffsetMin, clock.getNowMs()),
     sourceQuotes$: acceptedQuotes$.asObservable(),
-    getLastSuccessAt: (sourceId) => trackers[sourceId].getLastSuccessAt(),
     stop() {
       setTickerIds([]);
       isStopped = true;
