@@ -14,7 +14,7 @@ function UpdatedText({ updatedAt }: { updatedAt: number }): string {
 /** Says why a row has no live price. */
 export function InterruptionLabel({ updatedAt }: InterruptionLabelProps): ReactElement {
   return (
-    <AppText variant="caption" tone="muted" numberOfLines={1}>
+    <AppText variant="caption" tone="muted">
       {updatedAt === null ? "Price unavailable" : <UpdatedText updatedAt={updatedAt} />}
     </AppText>
   );

@@ -4,6 +4,7 @@ import {
   interval,
   map,
   Observable,
+  of,
   type Subscription,
   switchMap,
 } from "rxjs";
@@ -24,15 +25,14 @@ function observeNeededTickerIds({ stores }: Runtime): Observable<string[]> {
   ]).pipe(map(([watchedIds, retainedIds]) => [...new Set([...watchedIds, ...retainedIds.flat()])]));
 }
 
-/** Streams quotes into the store for as long as it is subscribed. */
-function streamQuotes(runtime: Runtime): Observable<never> {
+/** Streams the quotes of `tickerIds$` into the store, and ages the others, while subscribed. */
+function streamQuotes(runtime: Runtime, tickerIds$: Observable<string[]>): Observable<never> {
   const { services, stores } = runtime;
   return new Observable((subscriber) => {
     const tracker = createQuoteTracker({ sources: services.priceSources, clock: services.clock });
     const applyBatch = createQuoteBatcher(runtime, tracker);
     let tickerIds: string[] = [];
 
-    const tickerIds$ = observeNeededTickerIds(runtime);
     subscriber.add(
       tickerIds$.subscribe((neededIds) => {
         tickerIds = neededIds;
@@ -58,10 +58,15 @@ export function startQuoteSync(runtime: Runtime): Subscription {
   const subscription = isOnline$.subscribe((isOnline) =>
     runtime.stores.quotes.setState({ isOnline }),
   );
-  // A change of connectivity restarts the stream, so that recovery does not wait for a backoff.
+  // Offline, the sources get no tickers, so that a reconnection does not wait for their backoff.
   subscription.add(
     combineLatest([isActive$, isOnline$])
-      .pipe(switchMap(([isActive]) => (isActive ? streamQuotes(runtime) : EMPTY)))
+      .pipe(
+        switchMap(([isActive, isOnline]) => {
+          if (!isActive) return EMPTY;
+          return streamQuotes(runtime, isOnline ? observeNeededTickerIds(runtime) : of([]));
+        }),
+      )
       .subscribe(),
   );
   return subscription;

@@ -91,6 +91,24 @@ describe("a running stream", () => {
     expect(getCurrentOutage([AAPL, NVDA])).toEqual({ scope: "some", updatedAt: null });
   });
 
+  it("releases the source while offline, which clears its backoff", () => {
+    runtime.phone.state.setState({ isAirplaneMode: true });
+    expect(quotes$.observed).toBe(false);
+  });
+
+  it("marks the quote stale while offline", async () => {
+    runtime.phone.state.setState({ isAirplaneMode: true });
+    await advanceTime(30_000);
+    expect(getQuote()).toMatchObject({ price: 110, stale: true });
+  });
+
+  it("receives prices again after a reconnection", async () => {
+    runtime.phone.state.setState({ isAirplaneMode: true });
+    runtime.phone.state.setState({ isAirplaneMode: false });
+    await emitPrice(120);
+    expect(getQuote().price).toBe(120);
+  });
+
   it("caches no quote of an erased ticker after a reset", async () => {
     await resetAllData(runtime);
     await emitPrice(120);
