@@ -6,7 +6,7 @@ export interface DeviceService {
   locale: string;
   /** Whether the app is in the foreground. Emits the current value on subscription. */
   isActive$: Observable<boolean>;
-  /** Whether the phone has a network connection. Emits the current value on subscription. */
+  /** Whether the phone has a network connection. Emits the current value as soon as it is known. */
   isOnline$: Observable<boolean>;
   /** Whether the app is not frontmost, as in the app switcher or under a system prompt. */
   isObscured$: Observable<boolean>;

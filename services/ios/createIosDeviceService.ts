@@ -5,7 +5,7 @@ import { modelId } from "expo-device";
 import { openSettings, openURL } from "expo-linking";
 import { getLocales } from "expo-localization";
 import { Share } from "react-native";
-import { distinctUntilChanged, Observable, startWith } from "rxjs";
+import { distinctUntilChanged, Observable } from "rxjs";
 import { selectNumberLocale } from "@/core/format/decimalSeparator";
 import type { DeviceService } from "../deviceService";
 import { observeAppState } from "./observeAppState";
@@ -32,7 +32,7 @@ export function createIosDeviceService(): DeviceService {
     locale: getFormatLocale(),
     isActive$: observeAppState((state) => state !== "background"),
     isObscured$: observeAppState((state) => state !== "active"),
-    isOnline$: isConnected$.pipe(startWith(true), distinctUntilChanged()),
+    isOnline$: isConnected$.pipe(distinctUntilChanged()),
     getModelId: () => modelId,
     getTzOffsetMin: (timeMs) => 0 - new Date(timeMs).getTimezoneOffset(),
     createUuid: randomUUID,
