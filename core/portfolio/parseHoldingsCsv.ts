@@ -25,6 +25,7 @@ export interface ParsedHoldings {
 }
 
 const TOTAL_LABEL_PATTERN = /^(sub|grand |account |portfolio )?totals?( value| cost)?:?$/i;
+const SPLIT_NUMBER_PATTERN = /^\D*[1-9]\d{0,2},\d{3}(\.\d+)?$/;
 
 function selectCells(
   { line, cells }: TableRow,
@@ -66,6 +67,19 @@ function getStructureError(row: TableRow, table: Table, hasFittingRow: boolean):
   const isShifted = extraCells.length > 0 && table.delimiter === "," && hasFittingRow;
   if (!isShifted && !extraCells.some(Boolean)) return null;
   return `The row has more cells than the header. Put quotes around a value that contains ${quoteCell(table.delimiter)}`;
+}
+
+/** In a row that omits its note, an unquoted 1,500.25 fills both the cost and the note column. */
+function getSplitCostError({ cost, note }: RowCells): string | null {
+  const joinedText = `${cost},${note}`;
+  if (!SPLIT_NUMBER_PATTERN.test(joinedText)) return null;
+  return `${quoteCell(joinedText)} could be one cost, or a cost and a note. Put quotes around the cost, or write it with a decimal point and no comma`;
+}
+
+function findRepeatedHeader(headers: string[], indexes: ColumnIndexes): string | undefined {
+  return [indexes.symbol, indexes.quantity]
+    .map((columnIndexes) => columnIndexes.map((index) => headers[index] ?? ""))
+    .find(([first, second]) => first?.toLowerCase() === second?.toLowerCase())?.[0];
 }
 
 function createRowContext(
@@ -111,6 +125,12 @@ export function parseHoldingsCsv(
   if (table instanceof Rejection) return refuseFile(table);
   const { headers } = table;
   const indexes = findColumnIndexes(headers);
+  const repeatedHeader = findRepeatedHeader(headers, indexes);
+  if (repeatedHeader) {
+    return refuseFile(
+      new Rejection(`Two columns are named ${quoteCell(repeatedHeader)}. Rename or delete one.`),
+    );
+  }
   const { costColumn, question: costQuestion } = selectCostColumn(headers, indexes, answers);
   if (costColumn instanceof Rejection) return refuseFile(costColumn, costQuestion);
   const headerUnit = getHeaderUnit(headers[costColumn.index] ?? "");
@@ -121,10 +141,13 @@ export function parseHoldingsCsv(
   const hasFittingRow = table.rows.some(
     ({ cells }) => cells.length <= headers.length && cells[costColumn.index],
   );
+  const isNoteAfterCost = table.delimiter === "," && indexes.note[0] === costColumn.index + 1;
   const intactRows: RowCells[] = [];
   for (const row of table.rows) {
-    const message = getStructureError(row, table, hasFittingRow);
     const cells = selectCells(row, indexes, costColumn.index);
+    const message =
+      getStructureError(row, table, hasFittingRow) ??
+      (isNoteAfterCost ? getSplitCostError(cells) : null);
     if (message) errors.push({ line: row.line, message });
     else if (!isTotalRow(row, cells.symbol)) intactRows.push(cells);
   }

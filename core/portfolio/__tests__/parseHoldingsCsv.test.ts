@@ -271,3 +271,13 @@ test("returns one row or one error for any cells", () => {
     { seed: 1, numRuns: 200 },
   );
 });
+
+it("rejects a cost whose thousands comma spills into the note column", () => {
+  const { errors } = parseHoldingsCsv("Symbol,Quantity,Cost,Note\nAAPL,2,1,500.25", "en-US");
+  expect(errors).toEqual([{ line: 2, message: expect.stringContaining("1,500.25") }]);
+});
+
+it("refuses a file with two quantity columns of the same name", () => {
+  const { errors } = parseHoldingsCsv("Symbol,Quantity,Cost,quantity\nAAPL,2,100,3", "en-US");
+  expect(errors).toEqual([{ line: 0, message: expect.stringContaining("Two columns") }]);
+});
