@@ -252,6 +252,7 @@ export function IslandLayout(
       <VStack spacing={0} modifiers={[padding({ horizontal: 3 }), dimming, link]}>
         {renderText(featured.compactSymbol, 10, "bold")}
         {renderText(minimalLine.text, 9, "semibold", minimalLine.color)}
+        {isClosed ? renderNoteIcon("closed") : freshnessBar}
       </VStack>
     ),
     // About 12 characters fit beside the camera.

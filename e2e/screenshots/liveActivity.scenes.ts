@@ -46,3 +46,23 @@ scene("live activity", async ({ preview, capture, modelId }) => {
   await expect(banner).toContainText("Not live");
   await capture("activity-stale");
 });
+
+scene("small presentations", async ({ preview, capture }) => {
+  const presentations = preview.page.getByTestId("small-presentations");
+  await preview.openApp({ tickerIds: ["crypto:BTC"] });
+  await preview.pressControl("Grant Pro");
+  await startIsland(preview);
+  await preview.showScreen("Home Screen");
+  await expect(presentations).toContainText("%");
+  await capture("activity-small", presentations);
+
+  await preview.pressControl("Publish breaking news");
+  await preview.advanceClock(MINUTE_MS);
+  await expect(presentations).not.toContainText("BTC");
+  await capture("activity-small-takeover", presentations);
+
+  await preview.setAirplaneMode(true);
+  await preview.advanceClock(3 * MINUTE_MS);
+  await expect(presentations).toContainText("Not live");
+  await capture("activity-small-stale", presentations);
+});

@@ -141,12 +141,13 @@ describe("the Live Activity", () => {
     expect(getTexts(render("live").banner)).toContain("Delayed");
   });
 
-  it("drains the freshness bar over the 30 s after the price", () => {
-    const bar = flattenNodes(render("live").compactLeading).find(
-      ({ type }) => type === "ProgressView",
-    );
-    expect(bar.props.timerInterval).toEqual({ lower: NOW_MS - 4000, upper: NOW_MS + 26_000 });
-  });
+  it.each(["compactLeading", "minimal"])(
+    "drains a bar in %s over the 30 s after the price",
+    (region) => {
+      const bar = flattenNodes(render("live")[region]).find(({ type }) => type === "ProgressView");
+      expect(bar.props.timerInterval).toEqual({ lower: NOW_MS - 4000, upper: NOW_MS + 26_000 });
+    },
+  );
 
   it("shows the headline during a takeover", () => {
     expect(getTexts(render("takeover").expandedBottom)).toEqual([
