@@ -4,12 +4,18 @@ import { WriteErrorBanner } from "@/components/shell/WriteErrorBanner";
 import { AppText } from "@/components/ui/AppText";
 import { createTestPhone, createTestRuntime } from "@/dev/testing/createTestRuntime";
 import { renderWithRuntime } from "@/dev/testing/renderWithRuntime";
+import { startApp } from "@/stores/startApp";
+
+let subscription;
+
+afterEach(() => subscription?.unsubscribe());
 
 async function launchWithWatchlistEntry(text) {
   const phone = createTestPhone();
   await phone.appStorage.setItem("watchlist", text);
   const files = { shareFile: jest.fn(async () => {}) };
   const runtime = await createTestRuntime({ files }, phone);
+  subscription = startApp(runtime);
   await renderWithRuntime(
     <StartupGate>
       <AppText>Started</AppText>

@@ -9,6 +9,7 @@ import { createPreferencesStore } from "./preferences/preferencesStore";
 import { createQuoteCacheStore } from "./quotes/quoteCacheStore";
 import { createQuotesStore } from "./quotes/quotesStore";
 import { createRecentSearchesStore } from "./search/recentSearchesStore";
+import { createStartupStore } from "./shell/startupStore";
 import { createToastStore } from "./shell/toastStore";
 import { createWatchlistStore } from "./watchlist/watchlistStore";
 
@@ -22,6 +23,7 @@ export function createStores(persistence: Persistence) {
     quotes: createQuotesStore(),
     quoteCache: createQuoteCacheStore(persistence),
     chart: createChartStore(),
+    startup: createStartupStore(),
     toast: createToastStore(),
     ...createAlertsStores(persistence),
     ...createBillingStores(persistence),

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { filter, map, repeat, retry, share } from "rxjs";
+import { filter, firstValueFrom, map, repeat, retry, share } from "rxjs";
 import { webSocket } from "rxjs/webSocket";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore } from "zustand/vanilla";
@@ -32,11 +32,15 @@ export function connectPhone(gatewayUrl: string, controlUrl: string): SimulatedP
     server.setState({ state: event.state });
   });
 
+  const appStorage = createPrefixedStorage("app:");
+  const connection = firstValueFrom(events$.pipe(filter((event) => event.type === "state")));
+
   return {
     state,
     server,
     systemStorage,
-    appStorage: createPrefixedStorage("app:"),
+    // The app starts once it has read its data, which must not be before it has the shared clock.
+    appStorage: { ...appStorage, getItem: (key) => connection.then(() => appStorage.getItem(key)) },
     gatewayUrl,
     clock: { getNowMs: () => Date.now() + (server.getState().state?.clockOffsetMs ?? 0) },
     pushes$: events$.pipe(

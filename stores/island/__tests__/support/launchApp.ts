@@ -58,6 +58,7 @@ export async function launchApp(phone = createTestPhone(), relay = createRelayMo
     relay,
     settle,
     liveActivity: services.liveActivity,
+    terminate: () => effects?.unsubscribe(),
     getSession: () => stores.islandSession.getState(),
     getSecondsLeft: () => getRemainingFreeSeconds(runtime),
     getRequests: () => relay.putRegistration.mock.calls.map(([registration]) => registration),
