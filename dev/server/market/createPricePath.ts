@@ -1,13 +1,16 @@
 import type { Candle } from "@/core/prices/candle";
-import { DAY_MS } from "@/core/time/clock";
+import { DAY_MS, HOUR_MS } from "@/core/time/clock";
 import { createTradingSchedule, type TradingSchedule } from "./createTradingSchedule";
 import type { Instrument } from "./instruments";
 import { getNoise, getRandomFraction, hashText } from "./noise";
 
-const CALM_VOLATILITY_FACTOR = 0.1;
+const CALM_MOVEMENT_FACTOR = 0.1;
 const DAILY_TURNOVER = 2e9;
 const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
-const WICK_SCALE = 0.3;
+const WICK_SCALE = 0.5;
+/** The trend is steepest this long before the simulation starts. */
+const TREND_CENTER_AGE_MS = 4 * HOUR_MS;
+const TREND_WIDTH_MS = 9 * HOUR_MS;
 
 export interface PricePathOptions {
   seed: number;
@@ -35,9 +38,11 @@ interface Adjustment {
 const NO_ADJUSTMENT: Adjustment = { changedAt: 0, value: 1, isPinned: false };
 
 export function createPricePath(instrument: Instrument, options: PricePathOptions): PricePath {
-  const { basePrice, precision, volatilityPct, kind, tickerId } = instrument;
+  const { basePrice, precision, volatilityPct, trendPct, kind, tickerId } = instrument;
   const seed = hashText(tickerId, options.seed);
-  const volatility = (volatilityPct / 100) * (options.isCalm ? CALM_VOLATILITY_FACTOR : 1);
+  const movementFactor = options.isCalm ? CALM_MOVEMENT_FACTOR : 1;
+  const volatility = (volatilityPct / 100) * movementFactor;
+  const trendCenterAt = options.startedAt - TREND_CENTER_AGE_MS;
   const schedule = createTradingSchedule(instrument, options.startedAt);
   const adjustments: Adjustment[] = [];
 
@@ -49,11 +54,17 @@ export function createPricePath(instrument: Instrument, options: PricePathOption
     return Math.round(price * 10 ** precision) / 10 ** precision;
   }
 
+  /** Returns a bounded S-curve, so that the price stays near `basePrice` however long it runs. */
+  function getTrend(timeMs: number): number {
+    return (trendPct / 100) * movementFactor * Math.tanh((timeMs - trendCenterAt) / TREND_WIDTH_MS);
+  }
+
   function getPrice(timeMs: number): number {
     const { value, isPinned } = getAdjustment(timeMs);
     if (isPinned) return value;
-    const noise = getNoise(seed, schedule.getLastTradeAt(timeMs));
-    return roundPrice(basePrice * value * Math.exp(volatility * noise));
+    const tradedAt = schedule.getLastTradeAt(timeMs);
+    const logReturn = getTrend(tradedAt) + volatility * getNoise(seed, tradedAt);
+    return roundPrice(basePrice * value * Math.exp(logReturn));
   }
 
   /** Returns a short-lived excursion, of the size of a bar's typical move, that samples miss. */

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/time/clock";
 import type { Instrument } from "./instruments";
 
-/** How long a market that is open by default has been trading when the simulation starts. */
+/** How long before the simulation starts the latest session opened. */
 const INITIAL_SESSION_MS = 6 * HOUR_MS;
 
 interface SessionHours {
@@ -43,11 +43,10 @@ export function createTradingSchedule(instrument: Instrument, startedAt: number)
   const hours = HOURS_BY_EXCHANGE[instrument.exchange ?? ""] ?? NEW_YORK_HOURS;
   const gridOffsetMs = hasSessions ? (hours.openHourUtc % 1) * HOUR_MS : 0;
   const startHourMs = Math.floor(startedAt / HOUR_MS) * HOUR_MS + gridOffsetMs;
-  const changes = [
-    instrument.isClosedByDefault
-      ? { changedAt: startHourMs - 90 * MINUTE_MS, isOpen: false }
-      : { changedAt: startHourMs - INITIAL_SESSION_MS, isOpen: true },
-  ];
+  const changes = [{ changedAt: startHourMs - INITIAL_SESSION_MS, isOpen: true }];
+  if (instrument.isClosedByDefault) {
+    changes.push({ changedAt: startHourMs - 90 * MINUTE_MS, isOpen: false });
+  }
 
   function getLastTradeAt(timeMs: number): number {
     const change = changes.findLast(({ changedAt }) => changedAt <= timeMs);

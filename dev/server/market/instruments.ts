@@ -9,8 +9,10 @@ export interface Instrument {
   basePrice: number;
   /** Fraction digits, in major units. */
   precision: number;
-  /** Roughly the size of a daily move. */
+  /** Roughly the size of a day's random move. */
   volatilityPct: number;
+  /** Roughly the steady gain or loss in the hours before the simulation starts. */
+  trendPct: number;
   /** The provider's currency code. GBp means that the provider quotes pence. */
   currency: string;
   /** Yahoo's exchange code. */
@@ -32,17 +34,21 @@ function buildInstruments(
     kind,
     basePrice,
     precision: 2,
-    volatilityPct: 2,
+    volatilityPct: 1.2,
+    trendPct: 0,
     currency: "USD",
     ...defaults,
     ...overrides,
   }));
 }
 
-const COINS = buildInstruments("crypto", { volatilityPct: 3.5 }, [
-  ["BTC", "Bitcoin", 84_400, { volatilityPct: 2.5 }],
-  ["ETH", "Ethereum", 3_120, { volatilityPct: 3 }],
-  ["SOL", "Solana", 148],
+const GOLD_MOVEMENT = { volatilityPct: 0.6, trendPct: 1 };
+const INDEX_MOVEMENT = { volatilityPct: 0.6, trendPct: -1.3 };
+
+const COINS = buildInstruments("crypto", { volatilityPct: 2.2 }, [
+  ["BTC", "Bitcoin", 84_400, { volatilityPct: 1.4, trendPct: 2.2 }],
+  ["ETH", "Ethereum", 3_120, { volatilityPct: 1.4, trendPct: -1.8 }],
+  ["SOL", "Solana", 148, { trendPct: 3 }],
   ["XRP", "XRP", 2.14, { precision: 4 }],
   ["ADA", "Cardano", 0.68, { precision: 4 }],
   ["DOGE", "Dogecoin", 0.172, { precision: 5 }],
@@ -51,25 +57,25 @@ const COINS = buildInstruments("crypto", { volatilityPct: 3.5 }, [
   ["DOT", "Polkadot", 4.35, { precision: 3 }],
   ["LTC", "Litecoin", 92],
   ["BCH", "Bitcoin Cash", 486],
-  ["SHIB", "Shiba Inu", 0.00001462, { precision: 8 }],
-  ["PAXG", "PAX Gold", 4_190, { volatilityPct: 1 }],
+  ["SHIB", "Shiba Inu", 0.00001462, { precision: 8, volatilityPct: 1.8, trendPct: -2.5 }],
+  ["PAXG", "PAX Gold", 4_190, GOLD_MOVEMENT],
   ["1INCH", "1inch", 0.245, { precision: 4 }],
 ]);
 
 const STOCKS = buildInstruments("stock", { exchange: "NMS" }, [
-  ["AAPL", "Apple Inc.", 338],
-  ["NVDA", "NVIDIA Corporation", 212, { volatilityPct: 3 }],
-  ["MSFT", "Microsoft Corporation", 524],
-  ["TSLA", "Tesla, Inc.", 418, { volatilityPct: 3.5 }],
+  ["AAPL", "Apple Inc.", 338, { volatilityPct: 0.9, trendPct: 1.2 }],
+  ["NVDA", "NVIDIA Corporation", 212, { volatilityPct: 1.2, trendPct: 2.2 }],
+  ["MSFT", "Microsoft Corporation", 524, { trendPct: 1.2 }],
+  ["TSLA", "Tesla, Inc.", 418, { volatilityPct: 2.2, trendPct: -3.2 }],
   ["AMZN", "Amazon.com, Inc.", 246],
   ["GOOGL", "Alphabet Inc.", 305],
   ["META", "Meta Platforms, Inc.", 672],
-  ["COIN", "Coinbase Global, Inc.", 268, { volatilityPct: 3.5 }],
+  ["COIN", "Coinbase Global, Inc.", 268, { volatilityPct: 2.2, trendPct: 3.5 }],
   ["JPM", "JPMorgan Chase & Co.", 312, { exchange: "NYQ" }],
   ["BRK-B", "Berkshire Hathaway Inc.", 503, { exchange: "NYQ", volatilityPct: 1 }],
   ["LTC", "LTC Properties, Inc.", 35.4, { exchange: "NYQ" }],
-  ["SPY", "SPDR S&P 500 ETF Trust", 689, { exchange: "PCX", isFund: true, volatilityPct: 1 }],
-  ["GLD", "SPDR Gold Shares", 386, { exchange: "PCX", isFund: true, volatilityPct: 1 }],
+  ["SPY", "SPDR S&P 500 ETF Trust", 689, { exchange: "PCX", isFund: true, ...INDEX_MOVEMENT }],
+  ["GLD", "SPDR Gold Shares", 386, { exchange: "PCX", isFund: true, ...GOLD_MOVEMENT }],
   ["BTC", "Grayscale Bitcoin Mini Trust ETF", 37.4, { exchange: "PCX", isFund: true }],
   [
     "GRID",
@@ -79,15 +85,15 @@ const STOCKS = buildInstruments("stock", { exchange: "NMS" }, [
   ],
   [
     "VOD.L",
-    "Vodafone Group Public Limited Company",
+    "Vodafone Group Plc",
     0.9642,
-    { exchange: "LSE", currency: "GBp", precision: 4, isClosedByDefault: true },
+    { exchange: "LSE", currency: "GBp", precision: 4, trendPct: 1.6, isClosedByDefault: true },
   ],
   ["SAP.DE", "SAP SE", 214, { exchange: "GER", currency: "EUR" }],
   ["7203.T", "Toyota Motor Corporation", 3_140, { exchange: "JPX", currency: "JPY", precision: 1 }],
 ]);
 
-const INDICES = buildInstruments("index", { volatilityPct: 1 }, [
+const INDICES = buildInstruments("index", INDEX_MOVEMENT, [
   ["^GSPC", "S&P 500", 6_910, { exchange: "SNP" }],
   ["^IXIC", "NASDAQ Composite", 23_480, { exchange: "NIM" }],
   ["^DJI", "Dow Jones Industrial Average", 48_200, { exchange: "DJI" }],
@@ -95,14 +101,14 @@ const INDICES = buildInstruments("index", { volatilityPct: 1 }, [
 ]);
 
 const COMMODITIES = buildInstruments("commodity", { exchange: "CMX" }, [
-  ["GC=F", "Gold Futures", 4_205, { volatilityPct: 1 }],
+  ["GC=F", "Gold Futures", 4_205, GOLD_MOVEMENT],
   ["SI=F", "Silver Futures", 58.3, { precision: 3 }],
   ["CL=F", "Crude Oil Futures", 63.7, { exchange: "NYM" }],
 ]);
 
 const CURRENCIES = buildInstruments(
   "currency",
-  { exchange: "CCY", precision: 4, volatilityPct: 0.5 },
+  { exchange: "CCY", precision: 4, volatilityPct: 0.3, trendPct: 0.3 },
   [
     ["EURUSD=X", "EUR/USD", 1.164],
     ["GBPUSD=X", "GBP/USD", 1.332],
