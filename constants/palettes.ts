@@ -11,6 +11,8 @@ export interface PrimaryRoles {
 interface Palette extends Record<ColorScheme, PrimaryRoles> {
   /** The color in the theme selector. */
   swatch: string;
+  /** A mid tone that contrasts with the white thumb and with the cards of both schemes. */
+  switchTrackOn: string;
   /** Stops of the gradient behind promotional content, in both schemes. */
   gradient: [string, string];
 }
@@ -20,36 +22,42 @@ export const PALETTES: Record<ColorTheme, Palette> = {
     light: { primary: "#1660A6", onPrimary: "#FFFFFF", primaryContainer: "#DBE8FB" },
     dark: { primary: "#A3C9FF", onPrimary: "#06305A", primaryContainer: "#1B3556" },
     swatch: "#5B9DF0",
+    switchTrackOn: "#3B82D9",
     gradient: ["#28609F", "#4B3A8E"],
   },
   teal: {
     light: { primary: "#00696E", onPrimary: "#FFFFFF", primaryContainer: "#D2EFF0" },
     dark: { primary: "#7FD8DE", onPrimary: "#00363A", primaryContainer: "#123C40" },
     swatch: "#3DB8B4",
+    switchTrackOn: "#16939A",
     gradient: ["#0B6C70", "#23468A"],
   },
   violet: {
     light: { primary: "#6442B8", onPrimary: "#FFFFFF", primaryContainer: "#E9E1FC" },
     dark: { primary: "#CDBCFF", onPrimary: "#2F1670", primaryContainer: "#352A5C" },
     swatch: "#A088F0",
+    switchTrackOn: "#8668DE",
     gradient: ["#5E42B0", "#8A2F7E"],
   },
   rose: {
     light: { primary: "#A72B67", onPrimary: "#FFFFFF", primaryContainer: "#FBE0EC" },
     dark: { primary: "#FFB0D0", onPrimary: "#560A31", primaryContainer: "#4F2238" },
     swatch: "#EC86B2",
+    switchTrackOn: "#D1548F",
     gradient: ["#A02F68", "#5A3592"],
   },
   amber: {
     light: { primary: "#855300", onPrimary: "#FFFFFF", primaryContainer: "#FBE9C8" },
     dark: { primary: "#F5C26B", onPrimary: "#422A00", primaryContainer: "#453310" },
     swatch: "#E3AC44",
+    switchTrackOn: "#B87D14",
     gradient: ["#8F5708", "#8C3348"],
   },
   slate: {
     light: { primary: "#3F4D63", onPrimary: "#FFFFFF", primaryContainer: "#DDE3ED" },
     dark: { primary: "#C3CDDE", onPrimary: "#1D2736", primaryContainer: "#323B4C" },
     swatch: "#909BAF",
+    switchTrackOn: "#748199",
     gradient: ["#4D5B73", "#252E3F"],
   },
 };

@@ -9,7 +9,7 @@ import {
 } from "./palettes";
 import { FONT_FAMILIES } from "./typography";
 
-type ExtendedRole = keyof typeof BASE_ROLES.light | keyof typeof FIXED_ROLES;
+type ExtendedRole = keyof typeof BASE_ROLES.light | keyof typeof FIXED_ROLES | "switchTrackOn";
 
 export interface AppTheme extends MD3Theme {
   colors: MD3Theme["colors"] & Record<ExtendedRole, string>;
@@ -35,6 +35,7 @@ export function buildTheme(colorTheme: ColorTheme, colorScheme: ColorScheme): Ap
       ...base,
       ...FIXED_ROLES,
       ...palette[colorScheme],
+      switchTrackOn: palette.switchTrackOn,
       onPrimaryContainer: primary,
       secondaryContainer: primaryContainer,
       onSecondaryContainer: primary,

@@ -21,7 +21,7 @@ export function SearchResults({ query, renderTicker }: SearchResultsProps): Reac
       <EmptyState
         icon="magnify"
         title="No results"
-        message={`Nothing matches “${query}”. Check the spelling, or try a symbol such as AAPL or BTC.`}
+        message={`Nothing matches “${query}”.\nTry a name or a symbol, such as AAPL.`}
       />
     );
   }

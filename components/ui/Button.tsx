@@ -23,10 +23,17 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getModeColors(
-  theme: AppTheme,
-  mode: ButtonMode,
-): { color: string; backgroundColor?: string } {
+interface ButtonColors {
+  color: string;
+  backgroundColor?: string;
+}
+
+function getDisabledColors(theme: AppTheme, mode: ButtonMode): ButtonColors {
+  const mutedColors = getToneColors(theme, "muted");
+  return mode === "text" ? { color: mutedColors.color } : mutedColors;
+}
+
+function getModeColors(theme: AppTheme, mode: ButtonMode): ButtonColors {
   switch (mode) {
     case "filled":
       return { color: theme.colors.onPrimary, backgroundColor: theme.colors.primary };
@@ -50,7 +57,10 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { color, backgroundColor } = getModeColors(useAppTheme(), mode);
+  const theme = useAppTheme();
+  const { color, backgroundColor } = isDisabled
+    ? getDisabledColors(theme, mode)
+    : getModeColors(theme, mode);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -62,7 +72,6 @@ export function Button({
         { backgroundColor },
         isCompact && styles.compact,
         mode === "text" && styles.text,
-        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -88,6 +97,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 16 },
   text: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

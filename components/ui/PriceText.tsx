@@ -1,23 +1,35 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, {
+  Easing,
+  interpolateColor,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from "react-native-reanimated";
+import { getToneColors } from "@/constants/tones";
 import { useAppTheme } from "@/hooks/useAppTheme";
 import { AppText, type AppTextProps } from "./AppText";
 
-const TINT_DURATION_MS = 700;
+const TINT_DURATION_MS = 600;
+
+const AnimatedAppText = Animated.createAnimatedComponent(AppText);
 
 interface PriceTextProps extends AppTextProps {
   /** The value behind the text. The text tints briefly when it changes. */
   price: number;
 }
 
-export function PriceText({ price, ...textProps }: PriceTextProps): ReactElement {
-  const { gainContainer, lossContainer } = useAppTheme().colors;
+export function PriceText({
+  price,
+  tone = "default",
+  style,
+  ...textProps
+}: PriceTextProps): ReactElement {
+  const theme = useAppTheme();
+  const { gain, loss } = theme.colors;
+  const { color } = getToneColors(theme, tone);
   const previousPrice = useRef(price);
   // From 1 (rose) or -1 (fell), the value decays to 0.
   const tint = useSharedValue(0);
@@ -29,25 +41,26 @@ export function PriceText({ price, ...textProps }: PriceTextProps): ReactElement
     tint.set(
       withSequence(
         withTiming(sign, { duration: 0 }),
-        withTiming(0, { duration: TINT_DURATION_MS }),
+        withTiming(0, { duration: TINT_DURATION_MS, easing: Easing.out(Easing.quad) }),
       ),
     );
   }, [price, tint]);
 
   const tintStyle = useAnimatedStyle(() => ({
-    opacity: Math.abs(tint.get()),
-    backgroundColor: tint.get() > 0 ? gainContainer : lossContainer,
+    color: interpolateColor(tint.get(), [-1, 0, 1], [loss, color, gain]),
   }));
 
   return (
-    <View style={styles.container}>
-      <Animated.View style={[styles.tint, tintStyle]} />
-      <AppText isNumeric numberOfLines={1} adjustsFontSizeToFit {...textProps} />
-    </View>
+    <AnimatedAppText
+      isNumeric
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      {...textProps}
+      style={[styles.text, style, tintStyle]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: "100%" },
-  tint: { position: "absolute", top: 0, bottom: 0, left: -4, right: -4, borderRadius: 6 },
+  text: { maxWidth: "100%" },
 });

@@ -6,7 +6,7 @@ import { useAppTheme } from "@/hooks/useAppTheme";
 
 const TRACK_WIDTH = 51;
 const TRACK_HEIGHT = 31;
-const THUMB_INSET = 3;
+const THUMB_INSET = 2;
 
 interface ToggleProps {
   label: string;
@@ -21,7 +21,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
       { translateX: withTiming(isOn ? TRACK_WIDTH - TRACK_HEIGHT : 0, { duration: 160 }) },
     ],
   }));
-  const thumbColor = isOn ? colors.onPrimary : colors.switchThumb;
+  const trackColor = isOn ? colors.switchTrackOn : colors.switchTrack;
   return (
     <Pressable
       role="switch"
@@ -30,8 +30,10 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
-      <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.switchTrack }]}>
-        <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
+      <View style={[styles.track, { backgroundColor: trackColor }]}>
+        <Animated.View
+          style={[styles.thumb, { backgroundColor: colors.switchThumb }, thumbStyle]}
+        />
       </View>
     </Pressable>
   );

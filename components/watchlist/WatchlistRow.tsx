@@ -26,6 +26,8 @@ import { getRowText } from "./rowText";
 export const LONG_PRESS_MS = 300;
 
 const SPARKLINE_SIZE = { width: 60, height: 30 };
+/** A longer price is set in smaller type, so that the sparklines stay in one column. */
+const MAX_FULL_SIZE_PRICE_LENGTH = 9;
 
 interface WatchlistRowProps
   extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
@@ -110,6 +112,7 @@ export function WatchlistRow({
               price={quote?.price ?? Number.NaN}
               variant="title"
               tone={quote?.stale === false ? "default" : "muted"}
+              style={text.price.length > MAX_FULL_SIZE_PRICE_LENGTH && styles.longPrice}
             >
               {text.price}
             </PriceText>
@@ -128,8 +131,9 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "center", columnGap: 5 },
   wrapped: { flexWrap: "wrap" },
   symbol: { flexShrink: 1 },
+  longPrice: { fontSize: 14, letterSpacing: -0.2 },
   figures: {
-    minWidth: 128,
+    minWidth: 120,
     maxWidth: "52%",
     alignItems: "flex-end",
     justifyContent: "center",

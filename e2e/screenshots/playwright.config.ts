@@ -12,7 +12,13 @@ export default defineConfig<{ modelId: string }>({
   projects: PHONE_MODELS.flatMap((model) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${model.width}-${colorScheme}`,
-      use: { modelId: model.id, colorScheme, deviceScaleFactor: 2 },
+      use: {
+        modelId: model.id,
+        colorScheme,
+        deviceScaleFactor: 2,
+        // Keeps a price's tint and other animations from being captured halfway.
+        contextOptions: { reducedMotion: "reduce" },
+      },
     })),
   ),
 });
