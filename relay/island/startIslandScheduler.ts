@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { inArray, lte } from "drizzle-orm";
 import { MINUTE_MS } from "@/core/time/clock";
 import type { ApnsClient } from "@/relay/apns/createApnsClient";
@@ -20,6 +21,7 @@ import type { RelayContext } from "@/relay/runtime/relayContext";
 import { type Loop, startLoop } from "@/relay/runtime/startLoop";
 
 const INTERVAL_MS = 200;
+const BACKPRESSURE_WAIT_MS = 50;
 const BATCH_SIZE = 500;
 /** Above this many unanswered pushes, due rows wait in the database, for any relay process. */
 export const MAX_PENDING_PUSHES = 2 * BATCH_SIZE;
@@ -112,7 +114,8 @@ export function startIslandScheduler(
     await recordResults();
     if (pendingSends.size + BATCH_SIZE > MAX_PENDING_PUSHES) {
       counters.increment("island.backpressureWaits");
-      return false;
+      await sleep(BACKPRESSURE_WAIT_MS);
+      return true;
     }
     const { claims, rowCount } = await claimDuePushes();
     for (const claim of claims) sendClaim(claim);
