@@ -98,18 +98,19 @@ export function IslandLayout(
   const updatedAt = new Date(featured.updatedAt);
 
   // iOS drives the bar and the age, so both stay true when no update arrives.
-  const freshnessBar = hasPrice && (
-    <ProgressView
-      timerInterval={{ lower: updatedAt, upper: new Date(featured.staleAt) }}
-      modifiers={[
-        progressViewStyle("linear"),
-        labelsHidden(),
-        tint(colors.accent),
-        frame({ width: 26, height: 4, alignment: "top" }),
-        clipped(),
-      ]}
-    />
-  );
+  const renderFreshnessBar = (width: number) =>
+    hasPrice && (
+      <ProgressView
+        timerInterval={{ lower: updatedAt, upper: new Date(featured.staleAt) }}
+        modifiers={[
+          progressViewStyle("linear"),
+          labelsHidden(),
+          tint(colors.accent),
+          frame({ width, height: 4, alignment: "top" }),
+          clipped(),
+        ]}
+      />
+    );
   const ageInterval = { lower: updatedAt, upper: new Date(featured.updatedAt + 86_400_000) };
 
   function renderStatus(stalePrefix: string): ReactElement {
@@ -233,7 +234,7 @@ export function IslandLayout(
       <VStack alignment="leading" spacing={1} modifiers={[padding({ leading: 2 }), dimming, link]}>
         {renderText(featured.compactSymbol, 14, "semibold")}
         <HStack spacing={3}>
-          {isClosed ? renderText("Closed", 10, "medium", colors.secondary) : freshnessBar}
+          {isClosed ? renderText("Closed", 10, "medium", colors.secondary) : renderFreshnessBar(26)}
           {!isClosed && renderNoteIcon(featured.status)}
         </HStack>
       </VStack>
@@ -252,7 +253,7 @@ export function IslandLayout(
       <VStack spacing={0} modifiers={[padding({ horizontal: 3 }), dimming, link]}>
         {renderText(featured.compactSymbol, 10, "bold")}
         {renderText(minimalLine.text, 9, "semibold", minimalLine.color)}
-        {isClosed ? renderNoteIcon("closed") : freshnessBar}
+        {isClosed ? renderNoteIcon("closed") : renderFreshnessBar(16)}
       </VStack>
     ),
     // About 12 characters fit beside the camera.

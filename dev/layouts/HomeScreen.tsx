@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: 30,
     backgroundColor: "#FFFFFF24",
   },
-  appIcon: { width: 56, height: 56, borderRadius: 13 },
+  // iOS draws the background of the dark icon.
+  appIcon: { width: 56, height: 56, borderRadius: 13, backgroundColor: "#141414" },
   choices: { flex: 1, gap: 4 },
 });
