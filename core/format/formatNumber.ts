@@ -1,4 +1,4 @@
-export const MINUS_SIGN = "−";
+const MINUS_SIGN = "−";
 export const MISSING_VALUE = "—";
 
 export interface NumberFormatOptions {

@@ -3,7 +3,7 @@ import { formatNumber } from "../format/formatNumber";
 import { formatPrice } from "../format/formatPrice";
 
 /** The number of characters that a 52 pt island region holds without scaling far down. */
-export const MAX_COMPACT_LENGTH = 7;
+const MAX_COMPACT_LENGTH = 7;
 
 const SIGNIFICANT_DIGITS = 4;
 const SUBSCRIPT_DIGITS = "₀₁₂₃₄₅₆₇₈₉";

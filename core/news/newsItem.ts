@@ -3,7 +3,7 @@ import { DAY_MS } from "../time/clock";
 import type { FeedStatus } from "./feed";
 import { type FeedItem, hasLink } from "./parseFeedDocument";
 
-export const MAX_ITEM_AGE_MS = 7 * DAY_MS;
+const MAX_ITEM_AGE_MS = 7 * DAY_MS;
 export const MAX_ITEMS_PER_FEED = 200;
 
 const MAX_ID_LENGTH = 2048;

@@ -4,7 +4,7 @@ import { tickerSchema } from "../prices/ticker";
 
 export const MAX_HOLDING_COUNT = 500;
 export const MAX_LOT_COUNT = 20_000;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 /** Ether's smallest unit. */
 export const MAX_FRACTION_DIGITS = 18;
 const MAX_INTEGER_DIGITS = 15;

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "../time/clock";
 import { type SourceQuote, STALE_AFTER_MS } from "./quote";
 
 /** A closing price stays valid without confirmation, but only until the market may have reopened. */
-export const CLOSED_STALE_AFTER_MS = 30 * MINUTE_MS;
+const CLOSED_STALE_AFTER_MS = 30 * MINUTE_MS;
 
 /** Returns whether the source has not confirmed `quote` recently enough to show it as current. */
 export function isQuoteStale(

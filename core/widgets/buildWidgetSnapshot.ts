@@ -14,10 +14,10 @@ import type {
   WidgetTicker,
 } from "./widgetProps";
 
-export const DIM_AFTER_MS = 15 * MINUTE_MS;
+const DIM_AFTER_MS = 15 * MINUTE_MS;
 /** A closed market's price holds for longer, but the market may have opened since. */
-export const DIM_CLOSED_AFTER_MS = 3 * HOUR_MS;
-export const MAX_WIDGET_HEADLINES = 3;
+const DIM_CLOSED_AFTER_MS = 3 * HOUR_MS;
+const MAX_WIDGET_HEADLINES = 3;
 
 const MAX_WATCHLIST_ROWS = 6;
 

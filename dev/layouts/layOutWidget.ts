@@ -50,7 +50,7 @@ const SIZE_BY_FAMILY: Partial<Record<WidgetFamily, Size>> = {
 };
 const CONTENT_MARGIN = 16;
 
-export function isAccessoryFamily(family: WidgetFamily): boolean {
+function isAccessoryFamily(family: WidgetFamily): boolean {
   return family.startsWith("accessory");
 }
 

@@ -1,7 +1,7 @@
 import Big from "big.js";
 import fc from "fast-check";
 
-export const positiveDecimal = fc
+const positiveDecimal = fc
   .tuple(fc.bigInt({ min: 1n, max: 10n ** 12n }), fc.integer({ min: 0, max: 12 }))
   .map(([digits, scale]) => Big(`${digits}e-${scale}`).toFixed());
 
