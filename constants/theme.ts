@@ -45,7 +45,7 @@ export function buildTheme(colorTheme: ColorTheme, colorScheme: ColorScheme): Ap
       errorContainer: base.lossContainer,
       surfaceDisabled: base.surfaceVariant,
       onSurfaceDisabled: base.onSurfaceVariant,
-      elevation: { ...paperTheme.colors.elevation, level2: raisedSurface, level3: raisedSurface },
+      elevation: { ...paperTheme.colors.elevation, level2: raisedSurface },
     },
   };
 }

@@ -34,3 +34,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** Dynamic Type scales text up to this size in points, and at most twofold. */
 export const MAX_SCALED_FONT_SIZE = 48;
 export const MAX_FONT_SCALE = 2;
+/** The title of a sheet or a dialog scales less, to leave room for its content. */
+export const MAX_OVERLAY_TITLE_SCALE = 1.5;

@@ -18,14 +18,14 @@ export default function PrivacyScreen(): ReactElement {
         <PageIntro
           icon="shield-lock-outline"
           title="No account. No tracking."
-          message="Skerry has no ads and no analytics. Here is everything that leaves your iPhone, and who receives it."
+          message="Skerry has no ads and no analytics. Here is everything that leaves your phone, and who receives it."
         />
-        <Section title="Stays on this iPhone">
+        <Section title="Stays on this phone">
           <InfoList items={LOCAL_ITEMS} />
         </Section>
         <Section
           title="Sent to Skerry's server"
-          footnote="Sent only once you use the island, alerts or news notifications, so that they work while your iPhone is locked. The server sees your IP address but doesn't save it. Your record is deleted when you reset all data, or after 90 days without contact."
+          footnote="Sent only once you use the island, alerts or news notifications, so that they work while your phone is locked. The server sees your IP address but doesn't save it. Your record is deleted when you reset all data, or after 90 days without contact."
         >
           <InfoList items={RELAY_ITEMS} />
         </Section>

@@ -66,8 +66,8 @@ export function ArticleReader({ url }: ArticleReaderProps): ReactElement {
       {phase === "failed" ? (
         <ScreenContent>
           <EmptyState
-            icon={isOnline ? "web-remove" : "wifi-off"}
-            iconTone={isOnline ? "warning" : "muted"}
+            icon={isOnline ? "web-remove" : "cloud-off-outline"}
+            iconTone="warning"
             title={isOnline ? "Couldn't open this story" : "You're offline"}
             message={
               isOnline

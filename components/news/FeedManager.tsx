@@ -23,7 +23,7 @@ export function FeedManager(): ReactElement {
     <ScreenContent
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={requestRefresh} />}
     >
-      {!isOnline && <Banner icon="wifi-off" text="You're offline" />}
+      {!isOnline && <Banner icon="cloud-off-outline" text="You're offline" />}
       <Section
         title="Outlets"
         footnote="Outlets marked “Breaking news” can show a headline on the island for a few seconds."

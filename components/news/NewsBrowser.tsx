@@ -65,7 +65,7 @@ export function NewsBrowser(): ReactElement {
         </ChipGroup>
         {hasStories && !isOnline && (
           <View style={styles.banner}>
-            <Banner icon="wifi-off" text="You're offline" detail="Saved headlines" />
+            <Banner icon="cloud-off-outline" text="You're offline" detail="Saved headlines" />
           </View>
         )}
       </View>

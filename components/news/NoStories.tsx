@@ -38,7 +38,7 @@ export function NoStories({ isRetrying, onRetry }: NoStoriesProps): ReactElement
   if (!isOnline) {
     return (
       <EmptyState
-        icon="wifi-off"
+        icon="cloud-off-outline"
         iconTone="muted"
         title="You're offline"
         message="The news will load as soon as you're connected."

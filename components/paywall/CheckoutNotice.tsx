@@ -14,12 +14,12 @@ const NOTICE_BY_STATUS: Partial<Record<CheckoutStatus, ComponentProps<typeof Ban
     text: "Nothing to restore. This Apple Account has no active subscription.",
   },
   offline: {
-    icon: "wifi-off",
+    icon: "cloud-off-outline",
     text: "Couldn't reach the App Store. Check your connection and try again.",
   },
   notAllowed: {
     icon: "lock-outline",
-    text: "Purchases are turned off on this iPhone. You can allow them in Screen Time.",
+    text: "Purchases are turned off on this phone. You can allow them in Screen Time.",
   },
   unverified: {
     icon: "alert-circle-outline",

@@ -14,7 +14,11 @@ export function PlansUnavailable({ onRetry }: PlansUnavailableProps): ReactEleme
   const isOnline = useIsOnline();
   return (
     <Card style={styles.card}>
-      <IconTile name={isOnline ? "store-alert-outline" : "wifi-off"} size={52} tone="warning" />
+      <IconTile
+        name={isOnline ? "store-alert-outline" : "cloud-off-outline"}
+        size={52}
+        tone="warning"
+      />
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         Plans unavailable
       </AppText>

@@ -86,7 +86,9 @@ export function PositionList({
       }
       ListHeaderComponent={
         <View style={styles.header}>
-          {!isOnline && <Banner icon="wifi-off" text="You're offline" detail="Last known prices" />}
+          {!isOnline && (
+            <Banner icon="cloud-off-outline" text="You're offline" detail="Last known prices" />
+          )}
           <TotalCard
             group={leadingGroup}
             currencies={groups.flatMap(({ currency }) => currency ?? [])}

@@ -25,7 +25,12 @@ export function ResultGroup({
   return (
     <Section title={title}>
       {status === "failed" && (
-        <Banner icon="cloud-off-outline" text={failureText} detail="Retry" onPress={retrySearch} />
+        <Banner
+          icon="cloud-off-outline"
+          text={failureText}
+          detail="Try again"
+          onPress={retrySearch}
+        />
       )}
       {status === "loading" && tickers.length === 0 && (
         <ListGroup>

@@ -9,7 +9,7 @@ export const RELAY_ITEMS: RelayItem[] = [
   {
     icon: "identifier",
     title: "A random ID",
-    text: "Made on this iPhone and not tied to you, with a counter that orders its updates.",
+    text: "Made on this phone and not tied to you, with a counter that orders its updates.",
     fields: ["deviceId", "revision"],
   },
   {

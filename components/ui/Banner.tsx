@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { getToneColors, type Tone } from "@/constants/tones";
 import { useAppTheme } from "@/hooks/useAppTheme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -24,18 +25,21 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const { backgroundColor } = getToneColors(useAppTheme(), tone);
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible onPress={onPress} style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={18} tone={tone} />
-      <AppText variant="label" weight="medium" tone={tone} style={styles.text}>
-        {text}
-      </AppText>
-      {detail && (
-        <AppText variant="label" tone={tone} style={styles.detail}>
-          {detail}
+      <View style={[styles.texts, !isLargeText && styles.row]}>
+        <AppText variant="label" weight="medium" tone={tone} style={!isLargeText && styles.text}>
+          {text}
         </AppText>
-      )}
+        {detail && (
+          <AppText variant="label" tone={tone} style={!isLargeText && styles.detail}>
+            {detail}
+          </AppText>
+        )}
+      </View>
       {onPress && <Icon name="chevron-right" size={18} tone={tone} />}
     </Container>
   );
@@ -51,6 +55,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
   },
+  texts: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: 8 },
   text: { flex: 1 },
-  detail: { maxWidth: "45%", textAlign: "right" },
+  detail: { maxWidth: "55%", textAlign: "right" },
 });

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 6,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 16 },
+  compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2, paddingHorizontal: 14 },
   text: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog } from "react-native-paper";
+import { MAX_OVERLAY_TITLE_SCALE } from "@/constants/typography";
+import { useAppTheme } from "@/hooks/useAppTheme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { ScreenPortal } from "./ScreenPortal";
@@ -25,12 +27,21 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
+  const { surface, outlineVariant } = useAppTheme().colors;
   return (
     <ScreenPortal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={onCancel}
+        style={[styles.dialog, { backgroundColor: surface, borderColor: outlineVariant }]}
+      >
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
-            <AppText role="heading" variant="heading">
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}
+            >
               {title}
             </AppText>
             <AppText tone="muted">{message}</AppText>
@@ -50,7 +61,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "85%" },
+  dialog: { maxHeight: "85%", borderWidth: 1 },
   content: { flexShrink: 1, paddingHorizontal: 22, paddingBottom: 12, gap: 8 },
   texts: { gap: 8 },
   actions: { marginTop: 12, gap: 4 },

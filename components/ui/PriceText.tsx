@@ -13,6 +13,8 @@ import { useAppTheme } from "@/hooks/useAppTheme";
 import { AppText, type AppTextProps } from "./AppText";
 
 const TINT_DURATION_MS = 600;
+/** A full tint on every tick would compete with the color of the daily change. */
+const TINT_STRENGTH = 0.55;
 
 const AnimatedAppText = Animated.createAnimatedComponent(AppText);
 
@@ -47,7 +49,7 @@ export function PriceText({
   }, [price, tint]);
 
   const tintStyle = useAnimatedStyle(() => ({
-    color: interpolateColor(tint.get(), [-1, 0, 1], [loss, color, gain]),
+    color: interpolateColor(tint.get() * TINT_STRENGTH, [-1, 0, 1], [loss, color, gain]),
   }));
 
   return (

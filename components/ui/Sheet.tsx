@@ -11,6 +11,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import { SCREEN_MARGIN, SECTION_GAP } from "@/constants/layout";
+import { MAX_OVERLAY_TITLE_SCALE } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/useAppTheme";
 import { AppText } from "./AppText";
 import { CircleButton } from "./CircleButton";
@@ -82,7 +83,13 @@ export function Sheet({
             <View>
               <View style={[styles.handle, { backgroundColor: colors.switchTrack }]} />
               <View style={styles.header}>
-                <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}
+                  numberOfLines={2}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 <CircleButton
@@ -104,7 +111,7 @@ export function Sheet({
       {isConfirmingDiscard && (
         <ConfirmDialog
           title="Discard changes?"
-          message="What you entered has not been saved."
+          message="What you entered hasn't been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={onClose}

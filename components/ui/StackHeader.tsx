@@ -44,7 +44,8 @@ export function StackHeader({ title, isModal, children }: StackHeaderProps): Rea
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 54,
+    minHeight: 58,
+    paddingBottom: 4,
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: SCREEN_MARGIN - 2,

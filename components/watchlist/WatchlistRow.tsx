@@ -27,7 +27,7 @@ export const LONG_PRESS_MS = 300;
 
 const SPARKLINE_SIZE = { width: 60, height: 30 };
 /** A longer price is set in smaller type, so that the sparklines stay in one column. */
-const MAX_FULL_SIZE_PRICE_LENGTH = 9;
+const MAX_FULL_SIZE_DIGIT_COUNT = 8;
 
 interface WatchlistRowProps
   extends Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> {
@@ -53,6 +53,7 @@ export function WatchlistRow({
   const isLoading = !quote && !isInterrupted;
   const isPercent = useStore(preferences, (state) => state.changeDisplay === "percent");
   const text = getRowText(quote, isPercent, useLocale());
+  const isLongPrice = text.price.replace(/\D/g, "").length > MAX_FULL_SIZE_DIGIT_COUNT;
   const symbol = getDisplaySymbol(ticker.id);
   const subtitle = getTickerSubtitle(ticker);
 
@@ -112,7 +113,7 @@ export function WatchlistRow({
               price={quote?.price ?? Number.NaN}
               variant="title"
               tone={quote?.stale === false ? "default" : "muted"}
-              style={text.price.length > MAX_FULL_SIZE_PRICE_LENGTH && styles.longPrice}
+              style={isLongPrice && styles.longPrice}
             >
               {text.price}
             </PriceText>
@@ -133,7 +134,7 @@ const styles = StyleSheet.create({
   symbol: { flexShrink: 1 },
   longPrice: { fontSize: 14, letterSpacing: -0.2 },
   figures: {
-    minWidth: 120,
+    minWidth: 130,
     maxWidth: "52%",
     alignItems: "flex-end",
     justifyContent: "center",

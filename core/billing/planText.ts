@@ -4,7 +4,7 @@ import type { Period, Plan, PlanId } from "./plan";
 
 const MONTHS_PER_YEAR = 12;
 const DAYS_PER_WEEK = 7;
-const RENEWAL_NOTICE = "Renews automatically unless cancelled at least 24 hours in advance.";
+const RENEWAL_NOTICE = "Renews automatically unless canceled at least 24 hours in advance.";
 
 export const NAME_BY_PLAN: Record<PlanId, string> = {
   weekly: "Weekly",

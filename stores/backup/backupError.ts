@@ -28,7 +28,7 @@ const TEXT_BY_REASON = {
   damaged: { title: "This backup is damaged", advice: "Choose another backup." },
   storageFailed: {
     title: "Couldn't restore the backup",
-    advice: "Check that your iPhone has free storage, then try again.",
+    advice: "Check that your phone has free storage, then try again.",
   },
 };
 

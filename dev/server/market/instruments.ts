@@ -43,7 +43,7 @@ function buildInstruments(
 }
 
 const GOLD_MOVEMENT = { volatilityPct: 0.6, trendPct: 1 };
-const INDEX_MOVEMENT = { volatilityPct: 0.6, trendPct: -1.3 };
+const INDEX_MOVEMENT = { volatilityPct: 0.6, trendPct: 1.1 };
 
 const COINS = buildInstruments("crypto", { volatilityPct: 2.2 }, [
   ["BTC", "Bitcoin", 84_400, { volatilityPct: 1.4, trendPct: 2.2 }],
@@ -87,7 +87,7 @@ const STOCKS = buildInstruments("stock", { exchange: "NMS" }, [
     "VOD.L",
     "Vodafone Group Plc",
     0.9642,
-    { exchange: "LSE", currency: "GBp", precision: 4, trendPct: 1.6, isClosedByDefault: true },
+    { exchange: "LSE", currency: "GBp", precision: 4, trendPct: -2, isClosedByDefault: true },
   ],
   ["SAP.DE", "SAP SE", 214, { exchange: "GER", currency: "EUR" }],
   ["7203.T", "Toyota Motor Corporation", 3_140, { exchange: "JPX", currency: "JPY", precision: 1 }],
@@ -108,7 +108,7 @@ const COMMODITIES = buildInstruments("commodity", { exchange: "CMX" }, [
 
 const CURRENCIES = buildInstruments(
   "currency",
-  { exchange: "CCY", precision: 4, volatilityPct: 0.3, trendPct: 0.3 },
+  { exchange: "CCY", precision: 4, volatilityPct: 0.5, trendPct: 0.3 },
   [
     ["EURUSD=X", "EUR/USD", 1.164],
     ["GBPUSD=X", "GBP/USD", 1.332],
