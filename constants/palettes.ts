@@ -82,7 +82,7 @@ export const BASE_ROLES = {
     warning: "#7A4E00",
     warningContainer: "#FDEFD3",
     switchTrack: "#C5CCD8",
-    tabBar: "rgba(244, 246, 250, 0.78)",
+    tabBar: "rgba(244, 246, 250, 0.88)",
   },
   dark: {
     background: "#0C0F14",
@@ -102,7 +102,7 @@ export const BASE_ROLES = {
     warning: "#FFC861",
     warningContainer: "#362A10",
     switchTrack: "#394152",
-    tabBar: "rgba(12, 15, 20, 0.78)",
+    tabBar: "rgba(12, 15, 20, 0.88)",
   },
 } as const;
 

@@ -10,5 +10,5 @@ export const SUGGESTED_TICKERS: Ticker[] = [
   buildUsdTicker("BTC", "Bitcoin", "crypto"),
   buildUsdTicker("AAPL", "Apple Inc.", "stock"),
   buildUsdTicker("^GSPC", "S&P 500", "index"),
-  buildUsdTicker("GC=F", "Gold futures", "commodity"),
+  buildUsdTicker("GC=F", "Gold Futures", "commodity"),
 ];

@@ -46,7 +46,7 @@ test("acceptance check 8: holdings show their P/L and are in no request or frame
   await preview.openApp({ path: "/portfolio", tickerIds: ["crypto:BTC"] });
 
   await fillLotForm(preview, "MSFT", { Quantity: "2", "Cost per unit": "100", Note: "heirloom" });
-  await preview.getButton("Save").click();
+  await preview.getButton("Save holding").click();
   await expect(preview.app.getByTestId("position-mkt:MSFT")).toContainText("+$20.00 (+10.00%)");
 
   await preview.getButton("Manage holdings").click();
@@ -118,7 +118,7 @@ test.describe("in UTC+3", () => {
     await preview.app.getByTestId("lot").click();
     await preview.getButton(/^Purchase date/).click();
     await preview.getButton("August 15, 2024").click();
-    await preview.getButton("Save").click();
+    await preview.getButton("Save holding").click();
     await expect(preview.app.getByTestId("lot")).toContainText("Aug 15, 2024");
 
     const storageState = await preview.page.context().storageState();

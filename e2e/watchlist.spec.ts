@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { dragRow } from "./support/watchlist";
 
 const SEVEN_TICKER_IDS = [
   "crypto:BTC",
@@ -9,18 +10,6 @@ const SEVEN_TICKER_IDS = [
   "mkt:MSFT",
   "mkt:TSLA",
 ];
-
-async function dragRow(preview, tickerId, { offsetX = 0, offsetY = 0, holdMs = 0 }) {
-  const { mouse } = preview.page;
-  const box = await preview.getWatchlistRow(tickerId).boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await mouse.move(x, y);
-  await mouse.down();
-  await preview.page.waitForTimeout(holdMs);
-  await mouse.move(x + offsetX, y + offsetY, { steps: 12 });
-  await preview.page.waitForTimeout(holdMs);
-  await mouse.up();
-}
 
 const getRows = (preview) => preview.app.getByTestId(/^watchlist-row-/);
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { type InfoItem, InfoList } from "@/components/settings/InfoList";
-import { PageIntro } from "@/components/settings/PageIntro";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { PageIntro } from "@/components/ui/PageIntro";
 import { Screen, ScreenContent } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { TERMS_OF_USE_URL } from "@/constants/appStoreUrls";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { InfoList } from "@/components/settings/InfoList";
-import { PageIntro } from "@/components/settings/PageIntro";
 import {
   LOCAL_ITEMS,
   RELAY_ITEMS,
   THIRD_PARTY_ITEMS,
 } from "@/components/settings/privacyDisclosure";
+import { PageIntro } from "@/components/ui/PageIntro";
 import { Screen, ScreenContent } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { StackHeader } from "@/components/ui/StackHeader";

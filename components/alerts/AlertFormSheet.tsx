@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import type { AlertRule } from "@/core/alerts/alertRule";
 import { useAlertForm } from "@/hooks/useAlertForm";
-import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { DeleteAlertButton } from "./DeleteAlertButton";
 import { TickerChoices } from "./TickerChoices";
 import { TriggerPriceHint } from "./TriggerPriceHint";
@@ -23,9 +22,6 @@ interface AlertFormSheetProps {
 
 export function AlertFormSheet({ tickerId, rule, onClose }: AlertFormSheetProps): ReactElement {
   const form = useAlertForm(rule ?? { tickerId, ...DEFAULT_MOVE }, rule?.id);
-  const isLargeText = useIsLargeText();
-  const rowStyle = isLargeText ? styles.column : styles.row;
-  const cellStyle = !isLargeText && styles.cell;
 
   function saveAndClose(): void {
     if (form.submitForm()) onClose();
@@ -38,10 +34,10 @@ export function AlertFormSheet({ tickerId, rule, onClose }: AlertFormSheetProps)
           {form.saveError}
         </AppText>
       )}
-      <View style={styles.row}>
+      <EqualColumns>
         {rule && <DeleteAlertButton rule={rule} onDeleted={onClose} />}
-        <Button label="Save alert" onPress={saveAndClose} style={styles.cell} />
-      </View>
+        <Button label="Save alert" onPress={saveAndClose} />
+      </EqualColumns>
     </>
   );
 
@@ -58,7 +54,7 @@ export function AlertFormSheet({ tickerId, rule, onClose }: AlertFormSheetProps)
         error={form.errors.tickerId}
         onSelect={(selectedId) => form.changeValues({ tickerId: selectedId })}
       />
-      <View style={rowStyle}>
+      <EqualColumns>
         <TextField
           label="Moves by"
           unit="%"
@@ -68,7 +64,6 @@ export function AlertFormSheet({ tickerId, rule, onClose }: AlertFormSheetProps)
           error={form.errors.thresholdText}
           onChangeText={(thresholdText) => form.changeValues({ thresholdText })}
           onBlur={form.revealErrors}
-          style={cellStyle}
         />
         <TextField
           label="Within"
@@ -79,16 +74,9 @@ export function AlertFormSheet({ tickerId, rule, onClose }: AlertFormSheetProps)
           error={form.errors.windowText}
           onChangeText={(windowText) => form.changeValues({ windowText })}
           onBlur={form.revealErrors}
-          style={cellStyle}
         />
-      </View>
+      </EqualColumns>
       <TriggerPriceHint tickerId={form.values.tickerId} condition={form.condition} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 10 },
-  column: { gap: 10 },
-  cell: { flex: 1 },
-});

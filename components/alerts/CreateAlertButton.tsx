@@ -31,7 +31,6 @@ export function CreateAlertButton({ ticker }: CreateAlertButtonProps): ReactElem
   return (
     <>
       <Button
-        mode="tonal"
         icon="bell-outline"
         label="Create alert"
         onPress={isWatched ? openForm : () => setIsConfirmingAdd(true)}

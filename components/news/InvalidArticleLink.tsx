@@ -13,7 +13,6 @@ export function InvalidArticleLink(): ReactElement {
       <ScreenContent>
         <EmptyState
           icon="link-variant-off"
-          iconTone="muted"
           title="Can't open this link"
           message="Skerry opens only links to web pages."
         >

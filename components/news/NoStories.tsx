@@ -39,9 +39,9 @@ export function NoStories({ isRetrying, onRetry }: NoStoriesProps): ReactElement
     return (
       <EmptyState
         icon="cloud-off-outline"
-        iconTone="muted"
+        iconTone="warning"
         title="You're offline"
-        message="The news will load as soon as you're connected."
+        message="The news loads when you reconnect."
       />
     );
   }

@@ -53,7 +53,7 @@ export function StoryRow({ story, nowMs, tickerIds = [] }: StoryRowProps): React
           {story.source}
         </AppText>
         <AppText variant="secondary" tone="muted" style={styles.age}>
-          · {age.short}
+          {isLargeText ? age.short : `· ${age.short}`}
         </AppText>
         {isRead && <Icon name="check" size={16} tone="muted" />}
       </View>
@@ -78,7 +78,7 @@ export function StoryRow({ story, nowMs, tickerIds = [] }: StoryRowProps): React
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 14, gap: 4 },
   byline: { flexDirection: "row", alignItems: "center", gap: 4 },
-  wrapped: { flexWrap: "wrap" },
+  wrapped: { flexWrap: "wrap", columnGap: 10 },
   source: { flexShrink: 1 },
   age: { flexGrow: 1, flexShrink: 0 },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 4 },

@@ -15,7 +15,7 @@ const NOT_VALID = "Not a valid feed";
 
 export const MESSAGE_BY_ADD_FAILURE: Record<AddFeedFailure, { error: string; hint: string }> = {
   invalidUrl: { error: NOT_VALID, hint: "Enter a web address, such as example.com/feed." },
-  notFeed: { error: NOT_VALID, hint: "Look for an RSS or Feed link on the site, and paste that." },
+  notFeed: { error: NOT_VALID, hint: "Paste the site's RSS or Feed link instead." },
   notFound: { error: NOT_VALID, hint: "There is nothing at this address. Check it for typos." },
   unreachable: { error: NOT_VALID, hint: "The site couldn't be reached. Check it for typos." },
   refused: { error: NOT_VALID, hint: "The site answered with an error. Try again later." },

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.66;
+const LARGE_TEXT_ILLUSTRATION_HEIGHT_RATIO = 0.36;
 
 interface OnboardingCardProps extends PropsWithChildren {
   title: string;
@@ -19,14 +21,18 @@ export function OnboardingCard({
   isCurrent,
   children,
 }: OnboardingCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const heightRatio = isLargeText
+    ? LARGE_TEXT_ILLUSTRATION_HEIGHT_RATIO
+    : ILLUSTRATION_HEIGHT_RATIO;
   return (
     <View aria-hidden={!isCurrent} style={size}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View aria-hidden style={{ height: size.height * ILLUSTRATION_HEIGHT_RATIO }}>
+        <View aria-hidden style={{ height: size.height * heightRatio }}>
           {children}
         </View>
         <AppText role="heading" variant="screenTitle" isCentered style={styles.title}>
-          {title}
+          {isLargeText ? title.replace("\n", " ") : title}
         </AppText>
         <AppText tone="muted" isCentered style={styles.message}>
           {message}

@@ -32,7 +32,7 @@ const CARDS = [
   },
   {
     title: "Your holdings\nstay with you",
-    message: "They never leave this iPhone. There is no account, no ads and no tracking.",
+    message: "They never leave this phone. There is no account, no ads and no tracking.",
     illustration: <PrivacyIllustration />,
   },
 ];

@@ -33,7 +33,7 @@ export function PrivacyIllustration(): ReactElement {
     <PhoneIllustration screenContent={shield}>
       <FloatingCard y={222} height={118}>
         <SvgLabel
-          text="Portfolio · only on this iPhone"
+          text="Portfolio · only on this phone"
           x={20}
           y={29}
           size={12.5}

@@ -44,7 +44,7 @@ export function PaywallHero({ title, sentences }: PaywallHeroProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: "center", gap: 6 },
+  hero: { flexGrow: 1, justifyContent: "center", paddingBottom: 4, gap: 6 },
   preview: {
     flexGrow: 1,
     minHeight: 72,

@@ -36,7 +36,7 @@ export function AddHoldingSheet({
     <HoldingsSheet
       title="Add holding"
       hasUnsavedChanges={!shallow(form, EMPTY_LOT_FORM)}
-      footer={ticker && <Button label="Save" onPress={saveLot} />}
+      footer={ticker && <Button label="Save holding" onPress={saveLot} />}
       onClose={onClose}
     >
       {ticker ? (

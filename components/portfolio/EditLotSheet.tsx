@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { Button } from "@/components/ui/Button";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import type { Lot } from "@/core/portfolio/holding";
 import { buildLotForm, parseLotForm } from "@/core/portfolio/lotForm";
 import type { Ticker } from "@/core/prices/ticker";
 import { useLocale, useRuntime } from "@/hooks/useRuntime";
-import { FieldPair } from "./FieldPair";
 import { HoldingsSheet } from "./HoldingsSheet";
 import { LotFormFields } from "./LotFormFields";
 import { LotTickerHeader } from "./LotTickerHeader";
@@ -37,10 +37,15 @@ export function EditLotSheet({ ticker, lot, onDelete, onClose }: EditLotSheetPro
       title="Edit lot"
       hasUnsavedChanges={!shallow(form, savedForm)}
       footer={
-        <FieldPair>
-          <Button mode="destructive" label="Delete lot" onPress={onDelete} />
-          <Button label="Save" onPress={saveLot} />
-        </FieldPair>
+        <EqualColumns>
+          <Button
+            mode="destructive"
+            label="Delete"
+            accessibilityLabel="Delete lot"
+            onPress={onDelete}
+          />
+          <Button label="Save lot" onPress={saveLot} />
+        </EqualColumns>
       }
       onClose={onClose}
     >

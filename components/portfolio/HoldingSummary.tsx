@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { MarketBadge } from "@/components/ui/MarketBadge";
 import { getTickerSubtitle } from "@/constants/copy";
 import { MISSING_VALUE } from "@/core/format/formatNumber";
@@ -11,7 +12,6 @@ import type { Holding } from "@/core/portfolio/holding";
 import { useFigureFormatter, useIsAwaitingPrices, useValuation } from "@/hooks/usePortfolio";
 import { useQuote } from "@/hooks/useQuote";
 import { useLocale } from "@/hooks/useRuntime";
-import { FieldPair } from "./FieldPair";
 import { PriceCaveat } from "./PriceCaveat";
 import { Statistic } from "./Statistic";
 import { ValueHeadline } from "./ValueHeadline";
@@ -48,14 +48,14 @@ export function HoldingSummary({ holding }: HoldingSummaryProps): ReactElement {
         isAwaitingPrices={isAwaitingPrices}
       />
       <Divider bold />
-      <FieldPair>
+      <EqualColumns>
         <Statistic label="Quantity" value={formatter.formatQuantity(position.quantity)} />
         <Statistic label="Price" value={quote ? formatQuotePrice(quote, locale) : MISSING_VALUE} />
-      </FieldPair>
-      <FieldPair>
+      </EqualColumns>
+      <EqualColumns>
         <Statistic label="Total cost" value={formatter.formatMoney(position.cost)} />
         <Statistic label="Average cost" value={formatter.formatUnitCost(position.averageCost)} />
-      </FieldPair>
+      </EqualColumns>
     </Card>
   );
 }

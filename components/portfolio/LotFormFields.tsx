@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { TextField } from "@/components/ui/TextField";
 import { formatPrice } from "@/core/format/formatPrice";
 import { UNIT_NAMES_BY_CURRENCY } from "@/core/portfolio/csv/costUnit";
@@ -12,7 +13,6 @@ import type { Ticker } from "@/core/prices/ticker";
 import { useQuote, useQuoteSubscription } from "@/hooks/useQuote";
 import { useLocale } from "@/hooks/useRuntime";
 import { DateField } from "./DateField";
-import { FieldPair } from "./FieldPair";
 
 interface LotFormFieldsProps {
   ticker: Ticker;
@@ -39,7 +39,7 @@ export function LotFormFields({
   return (
     <>
       <View>
-        <FieldPair>
+        <EqualColumns>
           <TextField
             label="Quantity"
             inputMode="decimal"
@@ -58,7 +58,7 @@ export function LotFormFields({
             error={shownErrors.costPerUnit}
             onChangeText={(costPerUnit) => onChange({ ...form, costPerUnit })}
           />
-        </FieldPair>
+        </EqualColumns>
         <View style={styles.hints}>
           <AppText variant="secondary" tone="muted" isNumeric>
             Total cost {createFigureFormatter({ locale, currency }).formatMoney(totalCost)}

@@ -3,6 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { EqualColumns } from "@/components/ui/EqualColumns";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
 import { SECTION_GAP } from "@/constants/layout";
 import { formatCount } from "@/core/portfolio/formatFigures";
 import { type Holding, type Lot, sortLotsByDate } from "@/core/portfolio/holding";
@@ -11,7 +14,6 @@ import { useHoldingsVisibility } from "@/hooks/useHoldingsLock";
 import { useLocale } from "@/hooks/useRuntime";
 import { CardList } from "./CardList";
 import { getCardRowEdges } from "./CardRow";
-import { FieldPair } from "./FieldPair";
 import { HoldingSummary } from "./HoldingSummary";
 import { LotRow } from "./LotRow";
 
@@ -44,22 +46,26 @@ export function LotList({ holding, onAdd, onSplit, onEdit, onDelete }: LotListPr
         ListHeaderComponent={
           <View style={styles.header}>
             <HoldingSummary holding={holding} />
-            <FieldPair>
+            <EqualColumns>
               <Button mode="tonal" icon="plus" label="Add lot" onPress={onAdd} />
               <Button mode="tonal" icon="call-split" label="Record split" onPress={onSplit} />
-            </FieldPair>
+            </EqualColumns>
             <AppText role="heading" variant="label" tone="muted" style={styles.title}>
               {lotCount}
             </AppText>
           </View>
         }
         ListFooterComponent={
-          <Button
-            mode="destructive"
-            label="Delete holding"
-            onPress={() => setIsConfirmingDelete(true)}
-            style={styles.deleteButton}
-          />
+          <View style={styles.footer}>
+            <ListGroup>
+              <ListRow
+                title="Delete holding"
+                titleTone="loss"
+                hasChevron={false}
+                onPress={() => setIsConfirmingDelete(true)}
+              />
+            </ListGroup>
+          </View>
         }
       />
       {isConfirmingDelete && isVisible && (
@@ -78,5 +84,5 @@ export function LotList({ holding, onAdd, onSplit, onEdit, onDelete }: LotListPr
 const styles = StyleSheet.create({
   header: { gap: SECTION_GAP, paddingBottom: 8 },
   title: { paddingHorizontal: 4, paddingTop: 4 },
-  deleteButton: { marginTop: 24 },
+  footer: { paddingTop: SECTION_GAP },
 });

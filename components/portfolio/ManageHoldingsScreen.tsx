@@ -1,11 +1,8 @@
 import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { PageIntro } from "@/components/ui/PageIntro";
 import { Screen, ScreenContent } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { StackHeader } from "@/components/ui/StackHeader";
@@ -23,22 +20,17 @@ export function ManageHoldingsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Manage holdings" />
       <ScreenContent>
-        <Card style={styles.card}>
-          <IconTile name="cellphone-lock" size={48} />
-          <AppText role="heading" variant="heading" style={styles.title}>
-            Only on this phone
-          </AppText>
-          <AppText tone="muted">
-            Holdings are never uploaded, and they are not in your iCloud backup. Export them before
-            you change phones or delete Skerry.
-          </AppText>
-        </Card>
+        <PageIntro
+          icon="cellphone-lock"
+          title="Only on this phone"
+          message="Holdings are never uploaded, and they aren't in your iCloud backup. Export them before you change phones or delete Skerry."
+        />
         <Section title="Spreadsheets">
           <ListGroup>
             <ListRow
               icon="tray-arrow-down"
               title="Import from CSV"
-              subtitle="Review everything before it is saved"
+              subtitle="Review it before anything is saved"
               onPress={() => router.navigate(IMPORT_PATH)}
             />
             <ListRow
@@ -62,8 +54,3 @@ export function ManageHoldingsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: 18, gap: 6 },
-  title: { marginTop: 6 },
-});

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { MISSING_VALUE } from "@/core/format/formatNumber";
 import { type Holding, type Lot, replaceLotsById } from "@/core/portfolio/holding";
 import { aggregatePosition } from "@/core/portfolio/position";
 import { useAppTheme } from "@/hooks/useAppTheme";
 import { useFigureFormatter } from "@/hooks/usePortfolio";
-import { FieldPair } from "./FieldPair";
 import { Statistic } from "./Statistic";
 
 interface SplitPreviewProps {
@@ -26,13 +26,13 @@ export function SplitPreview({ holding, changedLots }: SplitPreviewProps): React
 
   return (
     <View style={[styles.preview, { backgroundColor: colors.background }]}>
-      <FieldPair>
+      <EqualColumns>
         <Statistic label="Before" value={describeLots(lots)} />
         <Statistic
           label="After"
           value={changedLots ? describeLots(replaceLotsById(lots, changedLots)) : MISSING_VALUE}
         />
-      </FieldPair>
+      </EqualColumns>
       <AppText variant="secondary" tone="muted">
         Your total cost stays the same.
       </AppText>

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import type { Holding } from "@/core/portfolio/holding";
@@ -9,7 +10,6 @@ import { EMPTY_SPLIT_FORM, parseSplitForm } from "@/core/portfolio/splitForm";
 import { useLocale, useRuntime } from "@/hooks/useRuntime";
 import { recordSplit } from "@/stores/portfolio/lotActions";
 import { DateField } from "./DateField";
-import { FieldPair } from "./FieldPair";
 import { HoldingsSheet } from "./HoldingsSheet";
 import { SplitPreview } from "./SplitPreview";
 
@@ -44,7 +44,7 @@ export function SplitSheet({ holding, onClose }: SplitSheetProps): ReactElement 
       onClose={onClose}
     >
       <Section footnote="A 4-for-1 split gives 4 new shares for every 1 held. A 1-for-10 reverse split gives 1 for every 10.">
-        <FieldPair>
+        <EqualColumns>
           <TextField
             label="New shares"
             inputMode="decimal"
@@ -62,7 +62,7 @@ export function SplitSheet({ holding, onClose }: SplitSheetProps): ReactElement 
             error={shownErrors.oldCount}
             onChangeText={(oldCount) => setForm({ ...form, oldCount })}
           />
-        </FieldPair>
+        </EqualColumns>
       </Section>
       <Section footnote="Lots bought on or after this date stay as they are.">
         <DateField

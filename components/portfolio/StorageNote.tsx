@@ -13,7 +13,7 @@ export function StorageNote(): ReactElement {
     <Touchable onPress={() => router.navigate(MANAGE_PATH)} style={styles.note}>
       <AppText variant="secondary" tone="muted" isCentered>
         <Icon name="lock-outline" size={13} tone="muted" /> Holdings stay on this phone.{"\n"}
-        They are not in your iCloud backup.{" "}
+        They aren't in your iCloud backup.{" "}
         <AppText variant="label" tone="primary">
           Export a copy
         </AppText>

@@ -24,7 +24,7 @@ export function TickerPicker({ onPick }: TickerPickerProps): ReactElement {
   const watchedTickers = items.slice(0, MAX_WATCHLIST_SHORTCUTS).map((item) => item.ticker);
   const hasWatchlist = watchedTickers.length > 0;
   const renderTicker = (ticker: Ticker): ReactElement => (
-    <TickerRow key={ticker.id} ticker={ticker} onPress={onPick} />
+    <TickerRow key={ticker.id} ticker={ticker} isFlush onPress={onPick} />
   );
   return (
     <View style={styles.picker}>

@@ -14,21 +14,24 @@ const MONOGRAM_SIZE = 40;
 interface TickerRowProps {
   ticker: Ticker;
   accessory?: ReactNode;
+  /** Omits the inset of a card, for a list that is drawn directly on a sheet. */
+  isFlush?: boolean;
   onPress: (ticker: Ticker) => void;
 }
 
-export function TickerRow({ ticker, accessory, onPress }: TickerRowProps): ReactElement {
+export function TickerRow({ ticker, accessory, isFlush, onPress }: TickerRowProps): ReactElement {
   const { colors } = useAppTheme();
   const symbol = getDisplaySymbol(ticker.id);
   const monogram = symbol
     .replace(/[^a-z0-9]/gi, "")
     .slice(0, 2)
     .toUpperCase();
-  const subtitle = [ticker.name, ticker.exchange].filter(Boolean).join(" · ");
+  const distinctName = ticker.name !== symbol && ticker.name;
+  const subtitle = [distinctName, ticker.exchange].filter(Boolean).join(" · ");
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isFlush && styles.flush]}>
       <Touchable
-        aria-label={`${symbol}, ${subtitle}, ${LABEL_BY_KIND[ticker.kind]}`}
+        aria-label={[symbol, subtitle, LABEL_BY_KIND[ticker.kind]].filter(Boolean).join(", ")}
         onPress={() => onPress(ticker)}
         style={styles.content}
       >
@@ -42,9 +45,11 @@ export function TickerRow({ ticker, accessory, onPress }: TickerRowProps): React
             <AppText variant="title">{symbol}</AppText>
             <Badge label={LABEL_BY_KIND[ticker.kind]} />
           </View>
-          <AppText variant="secondary" tone="muted" numberOfLines={1}>
-            {subtitle}
-          </AppText>
+          {subtitle !== "" && (
+            <AppText variant="secondary" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
         </View>
       </Touchable>
       {accessory}
@@ -54,7 +59,7 @@ export function TickerRow({ ticker, accessory, onPress }: TickerRowProps): React
 
 export function TickerRowSkeleton(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Searching" style={styles.row}>
+    <View accessible role="progressbar" aria-label="Searching" style={styles.row}>
       <View style={styles.content}>
         <Skeleton width={MONOGRAM_SIZE} height={MONOGRAM_SIZE} radius={MONOGRAM_SIZE / 2} />
         <View style={styles.skeletonTexts}>
@@ -68,6 +73,7 @@ export function TickerRowSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: 14, paddingRight: 10, gap: 4 },
+  flush: { paddingLeft: 2 },
   content: { flex: 1, flexDirection: "row", alignItems: "center", paddingVertical: 10, gap: 12 },
   monogram: {
     width: MONOGRAM_SIZE,

@@ -18,7 +18,7 @@ export function WriteErrorBanner(): ReactElement | null {
         tone="loss"
         icon="content-save-alert-outline"
         text="Your latest changes aren't saved. Free up some storage."
-        detail="Retry"
+        detail="Try again"
         onPress={persistence.flushWrites}
       />
     </View>

@@ -23,17 +23,19 @@ export function Chip({
   isSelected,
   accessibilityLabel,
 }: ChipProps): ReactElement {
-  const tone = isSelected ? "primary" : "muted";
+  const isOption = isSelected !== undefined;
+  const optionTone = isSelected ? "primary" : "muted";
+  const tone = isOption ? optionTone : "default";
   const { backgroundColor } = getToneColors(useAppTheme(), tone);
   return (
     <Touchable
-      role={isSelected === undefined ? "button" : "checkbox"}
+      role={isOption ? "checkbox" : "button"}
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor }]}>
+      <View style={[styles.chip, icon && styles.chipWithIcon, { backgroundColor }]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 3,
   },
+  chipWithIcon: { paddingLeft: 8, paddingRight: 12 },
   label: { fontSize: 14, flexShrink: 1 },
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
   centered: { justifyContent: "center" },

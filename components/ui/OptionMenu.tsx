@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Fragment, type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -43,20 +44,24 @@ export function OptionMenu<Value>({
       </Touchable>
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          {options.map((option) => (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-checked={option.value === value}
-              onPress={() => selectValue(option.value)}
-              style={[styles.row, styles.option]}
-            >
-              <AppText tone={option.value === value ? "primary" : "default"}>
-                {option.label}
-              </AppText>
-              {option.value === value && <Icon name="check" tone="primary" />}
-            </Touchable>
-          ))}
+          <View role="radiogroup" aria-label={title}>
+            {options.map((option, index) => (
+              <Fragment key={option.label}>
+                {index > 0 && <Divider bold />}
+                <Touchable
+                  role="radio"
+                  aria-checked={option.value === value}
+                  onPress={() => selectValue(option.value)}
+                  style={[styles.row, styles.option]}
+                >
+                  <AppText tone={option.value === value ? "primary" : "default"}>
+                    {option.label}
+                  </AppText>
+                  {option.value === value && <Icon name="check" tone="primary" />}
+                </Touchable>
+              </Fragment>
+            ))}
+          </View>
         </Sheet>
       )}
     </>
@@ -65,5 +70,5 @@ export function OptionMenu<Value>({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 2 },
-  option: { justifyContent: "space-between", marginVertical: -4, paddingRight: 6 },
+  option: { minHeight: 52, justifyContent: "space-between", paddingRight: 6 },
 });

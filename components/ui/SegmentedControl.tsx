@@ -2,8 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { useAppTheme } from "@/hooks/useAppTheme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
+
+/** At large text sizes, labels with more characters than this in total do not fit in a row. */
+const MAX_LARGE_TEXT_ROW_LENGTH = 12;
 
 export interface Option<Value> {
   value: Value;
@@ -24,11 +28,13 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const labelLength = options.map((option) => option.label).join("").length;
+  const isStacked = useIsLargeText() && labelLength > MAX_LARGE_TEXT_ROW_LENGTH;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surface }]}
+      style={[styles.track, !isStacked && styles.row, { backgroundColor: colors.surface }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -60,7 +66,8 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: MIN_TOUCH_SIZE / 2 },
+  track: { borderRadius: MIN_TOUCH_SIZE / 2 },
+  row: { flexDirection: "row" },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
   segment: { flexGrow: 1, borderRadius: 18, paddingHorizontal: 10, justifyContent: "center" },
   label: { fontSize: 14 },

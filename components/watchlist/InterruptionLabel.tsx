@@ -11,10 +11,10 @@ function UpdatedText({ updatedAt }: { updatedAt: number }): string {
   return useUpdatedLabel(updatedAt);
 }
 
-/** Says why a row has no live price. */
+/** Says why a row has no live price. It replaces the name, so that the row keeps its height. */
 export function InterruptionLabel({ updatedAt }: InterruptionLabelProps): ReactElement {
   return (
-    <AppText variant="caption" tone="muted">
+    <AppText variant="secondary" tone="muted">
       {updatedAt === null ? "Price unavailable" : <UpdatedText updatedAt={updatedAt} />}
     </AppText>
   );

@@ -79,10 +79,13 @@ export function WatchlistRow({
             </AppText>
             <MarketBadge quote={quote} />
           </View>
-          <AppText variant="secondary" tone="muted" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-          {isInterrupted && <InterruptionLabel updatedAt={quote?.staleSince ?? null} />}
+          {isInterrupted ? (
+            <InterruptionLabel updatedAt={quote?.staleSince ?? null} />
+          ) : (
+            <AppText variant="secondary" tone="muted" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
         </View>
         {!isLargeText && isLoading && <Skeleton {...SPARKLINE_SIZE} />}
         {!isLargeText && quote && (

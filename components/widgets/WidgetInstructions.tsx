@@ -18,7 +18,7 @@ const STEPS_BY_SURFACE = {
     "To pick its ticker, tap the widget before you tap Done.",
   ],
   StandBy: [
-    "Lock your iPhone and stand it on its side while it charges.",
+    "Lock your phone and stand it on its side while it charges.",
     "Touch and hold one of the two widgets.",
     "Tap the plus button and choose Skerry.",
   ],

@@ -36,7 +36,7 @@ export function NotificationCard({
             TIME SENSITIVE
           </AppText>
         )}
-        <AppText weight="semibold" numberOfLines={1} style={styles.text}>
+        <AppText weight="semibold" numberOfLines={1} style={[styles.text, styles.title]}>
           {title}
         </AppText>
         <AppText numberOfLines={3} style={styles.text}>
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   icon: { width: 38, height: 38, borderRadius: 9 },
   texts: { flex: 1 },
   text: { fontSize: 14.5, lineHeight: 19 },
-  time: { alignSelf: "flex-start" },
+  title: { marginRight: 40 },
+  time: { position: "absolute", top: 12, right: 16 },
 });

@@ -42,6 +42,7 @@ scene("paywall", async ({ preview, capture }) => {
 scene("paywall after the limit", async ({ preview, capture }) => {
   await preview.openApp({ path: "/paywall?reason=limit", tickerIds: ["crypto:BTC"] });
   await expect(preview.getButton("Start free week")).toBeVisible();
+  await expect(preview.getText(/^[+−]?[\d.]+%$/)).toBeVisible();
   await capture("paywall-limit");
 });
 

@@ -19,7 +19,7 @@ scene("portfolio", async ({ preview, capture }) => {
   await capture("portfolio-add-search");
   await preview.app.getByRole("dialog").getByText("VOD.L").click();
   await preview.app.getByLabel("Quantity").fill("1,2,3");
-  await preview.getButton("Save").click();
+  await preview.getButton("Save holding").click();
   await capture("portfolio-add-errors");
   await preview.app.getByLabel("Quantity").fill("500");
   await preview.getButton("Use the current price").click();

@@ -1,5 +1,6 @@
 import { STALE_AFTER_MS } from "@/core/prices/quote";
 import { expect } from "../support/fixtures";
+import { dragRow } from "../support/watchlist";
 import { scene } from "./scene";
 
 scene("watchlist", async ({ preview, capture }) => {
@@ -18,6 +19,21 @@ scene("watchlist", async ({ preview, capture }) => {
   await preview.setAirplaneMode(true);
   await expect(preview.getText("You're offline")).toBeVisible();
   await capture("watchlist-offline");
+});
+
+scene("watchlist editing", async ({ preview, capture }) => {
+  await preview.openApp({ hasSampleData: true });
+  await expect(preview.getWatchlistRow("crypto:SHIB")).toContainText("%");
+  await preview.getButton("Show change as a value").first().click();
+  for (const symbol of ["S&P 500", "VOD.L", "SHIB"]) {
+    await preview.app.getByRole("switch", { name: `${symbol} on island` }).click();
+  }
+  await capture("watchlist-island-full");
+
+  await dragRow(preview, "crypto:ETH", { offsetX: -120 });
+  await capture("watchlist-swiped");
+  await preview.getButton("Remove ETH").click();
+  await capture("watchlist-remove");
 });
 
 scene("watchlist outages", async ({ preview, capture }) => {
@@ -74,4 +90,13 @@ scene("search", async ({ preview, capture }) => {
   await preview.app.getByRole("searchbox").fill("bit");
   await expect(preview.getText("Stock results unavailable")).toBeVisible();
   await capture("search-source-failed");
+
+  await preview.getButton("Add Bitcoin Cash to watchlist").click();
+  await preview.setFault("yahoo", "slow");
+  await preview.app.getByRole("searchbox").fill("sol");
+  await capture("search-loading");
+
+  await preview.getButton("Clear search").click();
+  await expect(preview.getText("Recent searches")).toBeVisible();
+  await capture("search-recent");
 });

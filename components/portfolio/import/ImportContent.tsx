@@ -35,7 +35,7 @@ export function ImportContent({ session }: ImportContentProps): ReactElement {
           icon="cloud-off-outline"
           iconTone="warning"
           title="Couldn't check the symbols"
-          message="Skerry needs its price sources to match them. Check your connection and try again."
+          message="The price sources didn't answer. Check your connection and try again."
         />
       </ScreenContent>
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { PageIntro } from "@/components/ui/PageIntro";
 import { ScreenContent } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 
@@ -15,18 +16,14 @@ const EXAMPLE_ROWS = [
 export function ImportIntro(): ReactElement {
   return (
     <ScreenContent>
-      <View style={styles.introduction}>
-        <AppText role="heading" variant="heading">
-          Bring your holdings
-        </AppText>
-        <AppText tone="muted">
-          Choose a CSV file from a spreadsheet, your broker or Skerry, with one row for each
-          purchase.
-        </AppText>
-      </View>
+      <PageIntro
+        icon="file-delimited-outline"
+        title="Bring your holdings"
+        message="Choose a CSV file from a spreadsheet, your broker or Skerry, one row per purchase."
+      />
       <Section
         title="Example"
-        footnote="Cost is per unit. Date and Note are optional. Up to 5 MB or 20,000 rows."
+        footnote="Cost is per unit. Date and Note are optional. A file can have up to 20,000 rows or 5 MB."
       >
         <ListGroup>
           {EXAMPLE_ROWS.map((cells, rowIndex) => (
@@ -68,7 +65,6 @@ export function ImportIntro(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: 4, paddingTop: 8, gap: 6 },
   row: { flexDirection: "row", paddingHorizontal: 16, paddingVertical: 11, gap: 6 },
   cell: { flex: 3 },
   dateCell: { flex: 4 },

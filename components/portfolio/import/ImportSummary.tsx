@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { IconTile } from "@/components/ui/IconTile";
 import { formatInteger } from "@/core/portfolio/formatFigures";
 import { countLots } from "@/core/portfolio/holding";
 import type { ImportPlan } from "@/core/portfolio/planImport";
 import { useLocale } from "@/hooks/useRuntime";
-import { FieldPair } from "../FieldPair";
 import { Statistic } from "../Statistic";
 import { getRejections } from "./buildReviewItems";
 
@@ -31,11 +31,11 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
           </AppText>
         </View>
       </View>
-      <FieldPair>
+      <EqualColumns>
         <Statistic label="New lots" value={formatInteger(countLots(plan.additions), locale)} />
         <Statistic label="Already held" value={formatInteger(plan.duplicateCount, locale)} />
         <Statistic label="Rejected" value={formatInteger(getRejections(plan).length, locale)} />
-      </FieldPair>
+      </EqualColumns>
     </Card>
   );
 }

@@ -1,6 +1,11 @@
 import type { Candle } from "@/core/prices/candle";
 import { DAY_MS, HOUR_MS } from "@/core/time/clock";
-import { createTradingSchedule, type TradingSchedule } from "./createTradingSchedule";
+import {
+  createTradingSchedule,
+  hasTradingSessions,
+  INITIAL_SESSION_MS,
+  type TradingSchedule,
+} from "./createTradingSchedule";
 import type { Instrument } from "./instruments";
 import { getNoise, getRandomFraction, hashText } from "./noise";
 
@@ -8,9 +13,8 @@ const CALM_MOVEMENT_FACTOR = 0.1;
 const DAILY_TURNOVER = 2e9;
 const SAMPLE_FRACTIONS = [0.25, 0.5, 0.75];
 const WICK_SCALE = 0.5;
-/** The trend is steepest this long before the simulation starts. */
-const TREND_CENTER_AGE_MS = 4 * HOUR_MS;
-const TREND_WIDTH_MS = 9 * HOUR_MS;
+/** The duration of the trend in a market that never closes. Others trend during one session. */
+const CONTINUOUS_TREND_MS = 16 * HOUR_MS;
 
 export interface PricePathOptions {
   seed: number;
@@ -42,7 +46,7 @@ export function createPricePath(instrument: Instrument, options: PricePathOption
   const seed = hashText(tickerId, options.seed);
   const movementFactor = options.isCalm ? CALM_MOVEMENT_FACTOR : 1;
   const volatility = (volatilityPct / 100) * movementFactor;
-  const trendCenterAt = options.startedAt - TREND_CENTER_AGE_MS;
+  const trendMs = hasTradingSessions(instrument) ? INITIAL_SESSION_MS : CONTINUOUS_TREND_MS;
   const schedule = createTradingSchedule(instrument, options.startedAt);
   const adjustments: Adjustment[] = [];
 
@@ -54,9 +58,10 @@ export function createPricePath(instrument: Instrument, options: PricePathOption
     return Math.round(price * 10 ** precision) / 10 ** precision;
   }
 
-  /** Returns a bounded S-curve, so that the price stays near `basePrice` however long it runs. */
+  /** The trend ends at `startedAt`, so the price stays near `basePrice` from then on. */
   function getTrend(timeMs: number): number {
-    return (trendPct / 100) * movementFactor * Math.tanh((timeMs - trendCenterAt) / TREND_WIDTH_MS);
+    const remainingFraction = Math.min(Math.max((options.startedAt - timeMs) / trendMs, 0), 1);
+    return (-trendPct / 100) * movementFactor * remainingFraction;
   }
 
   function getPrice(timeMs: number): number {

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/time/clock";
 import type { Instrument } from "./instruments";
 
 /** How long before the simulation starts the latest session opened. */
-const INITIAL_SESSION_MS = 6 * HOUR_MS;
+export const INITIAL_SESSION_MS = 6 * HOUR_MS;
 
 interface SessionHours {
   openHourUtc: number;
@@ -25,6 +25,10 @@ export interface TradingSchedule {
   setOpen(isOpen: boolean, timeMs: number): void;
 }
 
+export function hasTradingSessions({ kind }: Instrument): boolean {
+  return kind === "stock" || kind === "index";
+}
+
 function getLastWeekdayTradeAt(timeMs: number, hours: SessionHours): number {
   for (let dayMs = Math.floor(timeMs / DAY_MS) * DAY_MS; ; dayMs -= DAY_MS) {
     const isWeekend = new Date(dayMs).getUTCDay() % 6 === 0;
@@ -39,7 +43,7 @@ function getLastWeekdayTradeAt(timeMs: number, hours: SessionHours): number {
  * stays open or closed until `setOpen`, so that the simulation behaves the same at any hour.
  */
 export function createTradingSchedule(instrument: Instrument, startedAt: number): TradingSchedule {
-  const hasSessions = instrument.kind === "stock" || instrument.kind === "index";
+  const hasSessions = hasTradingSessions(instrument);
   const hours = HOURS_BY_EXCHANGE[instrument.exchange ?? ""] ?? NEW_YORK_HOURS;
   const gridOffsetMs = hasSessions ? (hours.openHourUtc % 1) * HOUR_MS : 0;
   const startHourMs = Math.floor(startedAt / HOUR_MS) * HOUR_MS + gridOffsetMs;

@@ -11,7 +11,7 @@ export interface Instrument {
   precision: number;
   /** Roughly the size of a day's random move. */
   volatilityPct: number;
-  /** Roughly the steady gain or loss in the hours before the simulation starts. */
+  /** The steady gain or loss in the hours before the simulation starts. */
   trendPct: number;
   /** The provider's currency code. GBp means that the provider quotes pence. */
   currency: string;
@@ -42,12 +42,12 @@ function buildInstruments(
   }));
 }
 
-const GOLD_MOVEMENT = { volatilityPct: 0.6, trendPct: 1 };
+const GOLD_MOVEMENT = { volatilityPct: 0.6, trendPct: 1.2 };
 const INDEX_MOVEMENT = { volatilityPct: 0.6, trendPct: 1.1 };
 
 const COINS = buildInstruments("crypto", { volatilityPct: 2.2 }, [
-  ["BTC", "Bitcoin", 84_400, { volatilityPct: 1.4, trendPct: 2.2 }],
-  ["ETH", "Ethereum", 3_120, { volatilityPct: 1.4, trendPct: -1.8 }],
+  ["BTC", "Bitcoin", 84_400, { volatilityPct: 1.4, trendPct: 2.6 }],
+  ["ETH", "Ethereum", 3_120, { volatilityPct: 1.4, trendPct: -2.2 }],
   ["SOL", "Solana", 148, { trendPct: 3 }],
   ["XRP", "XRP", 2.14, { precision: 4 }],
   ["ADA", "Cardano", 0.68, { precision: 4 }],
@@ -57,14 +57,14 @@ const COINS = buildInstruments("crypto", { volatilityPct: 2.2 }, [
   ["DOT", "Polkadot", 4.35, { precision: 3 }],
   ["LTC", "Litecoin", 92],
   ["BCH", "Bitcoin Cash", 486],
-  ["SHIB", "Shiba Inu", 0.00001462, { precision: 8, volatilityPct: 1.8, trendPct: -2.5 }],
+  ["SHIB", "Shiba Inu", 0.00001462, { precision: 8, volatilityPct: 1.8, trendPct: -3.4 }],
   ["PAXG", "PAX Gold", 4_190, GOLD_MOVEMENT],
   ["1INCH", "1inch", 0.245, { precision: 4 }],
 ]);
 
 const STOCKS = buildInstruments("stock", { exchange: "NMS" }, [
-  ["AAPL", "Apple Inc.", 338, { volatilityPct: 0.9, trendPct: 1.2 }],
-  ["NVDA", "NVIDIA Corporation", 212, { volatilityPct: 1.2, trendPct: 2.2 }],
+  ["AAPL", "Apple Inc.", 338, { volatilityPct: 0.9, trendPct: 1.6 }],
+  ["NVDA", "NVIDIA Corporation", 212, { volatilityPct: 1.2, trendPct: 2.8 }],
   ["MSFT", "Microsoft Corporation", 524, { trendPct: 1.2 }],
   ["TSLA", "Tesla, Inc.", 418, { volatilityPct: 2.2, trendPct: -3.2 }],
   ["AMZN", "Amazon.com, Inc.", 246],
@@ -85,9 +85,9 @@ const STOCKS = buildInstruments("stock", { exchange: "NMS" }, [
   ],
   [
     "VOD.L",
-    "Vodafone Group Plc",
+    "Vodafone Group",
     0.9642,
-    { exchange: "LSE", currency: "GBp", precision: 4, trendPct: -2, isClosedByDefault: true },
+    { exchange: "LSE", currency: "GBp", precision: 4, trendPct: -2.8, isClosedByDefault: true },
   ],
   ["SAP.DE", "SAP SE", 214, { exchange: "GER", currency: "EUR" }],
   ["7203.T", "Toyota Motor Corporation", 3_140, { exchange: "JPX", currency: "JPY", precision: 1 }],

@@ -3,13 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 /** Lays its children out in equal columns, or stacks them at large text sizes. */
-export function FieldPair({ children }: PropsWithChildren): ReactElement {
+export function EqualColumns({ children }: PropsWithChildren): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.pair, !isLargeText && styles.row]}>
-      {Children.map(children, (child) => (
-        <View style={!isLargeText && styles.column}>{child}</View>
-      ))}
+      {Children.map(
+        children,
+        (child) => child && <View style={!isLargeText && styles.column}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import type { IconName } from "@/components/ui/Icon";
-import { IconTile } from "@/components/ui/IconTile";
+import { AppText } from "./AppText";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
 
 interface PageIntroProps {
   icon: IconName;
