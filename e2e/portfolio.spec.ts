@@ -118,7 +118,7 @@ test.describe("in UTC+3", () => {
     await preview.app.getByTestId("lot").click();
     await preview.getButton(/^Purchase date/).click();
     await preview.getButton("August 15, 2024").click();
-    await preview.getButton("Save holding").click();
+    await preview.getButton("Save lot").click();
     await expect(preview.app.getByTestId("lot")).toContainText("Aug 15, 2024");
 
     const storageState = await preview.page.context().storageState();

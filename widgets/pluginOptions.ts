@@ -27,7 +27,7 @@ export const WIDGET_DEFINITIONS: WidgetDefinition[] = [
   {
     name: "WatchlistWidget",
     displayName: "Watchlist",
-    description: "The first three to six tickers of your watchlist.",
+    description: "Your first three to six tickers.",
     families: ["systemSmall", "systemMedium", "systemLarge", "accessoryRectangular"],
     hasSymbolPicker: false,
   },
