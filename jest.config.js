@@ -23,6 +23,8 @@ const REACT_NATIVE_PACKAGES = [
 ];
 
 const sharedOptions = {
+  // Looking up a global in Jest's sandbox is slow, and the market simulation calls Math constantly.
+  sandboxInjectedGlobals: ["Math"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/ios", "/dist/.*package.json"],
 };

@@ -1,12 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { defineTask } from "expo-task-manager";
 import { COINBASE_URL, YAHOO_URL } from "@/core/prices/providerUrls";
 import { createDevServices } from "@/dev/createDevServices";
 import { createTestPhone } from "@/dev/testing/createTestRuntime";
 import { createIosServices } from "@/services/ios/createIosServices";
+import { startEffects } from "@/stores/startEffects";
 
-// Each mock replaces a package's native side. The project's own modules are the real ones.
+// The effects would contact the real providers and feeds.
+jest.mock("@/stores/startEffects");
+
+// Each of these mocks replaces a package's native side.
+jest.mock("@expo/metro-runtime", () => ({}));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -37,11 +43,22 @@ async function getRequestedUrl(sendRequest) {
   return String(url);
 }
 
-it("registers the root component and defines the background task outside React", () => {
-  require("../index");
+describe("index.ts", () => {
+  beforeAll(() => {
+    require("../index");
+  });
 
-  expect(registerRootComponent).toHaveBeenCalledTimes(1);
-  expect(defineTask).toHaveBeenCalledTimes(1);
+  it("registers the root component", () => {
+    expect(registerRootComponent).toHaveBeenCalledTimes(1);
+  });
+
+  it("defines the background task with no UI mounted", () => {
+    expect(defineTask).toHaveBeenCalledTimes(1);
+  });
+
+  it("starts the effects with no UI mounted", async () => {
+    await waitFor(() => expect(startEffects).toHaveBeenCalledTimes(1));
+  });
 });
 
 it("has a real service for every stand-in", () => {
