@@ -78,7 +78,7 @@ export const PositionRow = memo(function PositionRow({
         }
         figures={
           !figures && isAwaitingPrices ? (
-            <View style={styles.skeletons}>
+            <View style={[styles.skeletons, !isLargeText && styles.trailing]}>
               <Skeleton width={84} height={16} />
               <Skeleton width={120} height={13} />
             </View>
@@ -94,5 +94,6 @@ export const PositionRow = memo(function PositionRow({
 const styles = StyleSheet.create({
   dot: { width: 10, height: 10, borderRadius: 5 },
   profit: { textAlign: "right" },
-  skeletons: { alignItems: "flex-end", paddingTop: 3, gap: 5 },
+  skeletons: { paddingTop: 3, gap: 5 },
+  trailing: { alignItems: "flex-end" },
 });

@@ -31,7 +31,7 @@ export function TotalCard({ group, currencies, isAwaitingPrices }: TotalCardProp
       <View style={[styles.columns, !isLargeText && styles.row]}>
         <View style={!isLargeText && styles.texts}>
           {currencies.length > 1 ? (
-            <View style={styles.menu}>
+            <View style={[styles.menu, !isLargeText && styles.compactMenu]}>
               <OptionMenu
                 title="Show"
                 options={currencies.map((value) => ({ value, label: getTotalLabel(value) }))}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   columns: { gap: 10 },
   row: { flexDirection: "row", alignItems: "center" },
   texts: { flex: 1 },
+  menu: { alignSelf: "flex-start", zIndex: 1 },
   // The menu keeps its 44 pt target and takes the height of a text line.
-  menu: { marginVertical: -13, alignSelf: "flex-start", zIndex: 1 },
+  compactMenu: { marginVertical: -13 },
 });

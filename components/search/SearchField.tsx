@@ -5,6 +5,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/useAppTheme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 const MAX_QUERY_LENGTH = 60;
 
@@ -15,13 +16,14 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
   const { colors, dark } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name="magnify" tone="muted" />
       <TextInput
         role="searchbox"
         aria-label="Search tickers"
-        placeholder="Symbol or name"
+        placeholder={isLargeText ? "Search" : "Symbol or name"}
         value={query}
         onChangeText={onChange}
         autoFocus

@@ -46,7 +46,7 @@ export function TickerRow({ ticker, accessory, isFlush, onPress }: TickerRowProp
             <Badge label={LABEL_BY_KIND[ticker.kind]} />
           </View>
           {subtitle !== "" && (
-            <AppText variant="secondary" tone="muted" numberOfLines={1}>
+            <AppText variant="secondary" tone="muted" numberOfLines={2}>
               {subtitle}
             </AppText>
           )}

@@ -42,7 +42,7 @@ describe("AddHoldingSheet", () => {
     await renderSheet();
     await typeText("Quantity", "1");
     await typeText("Cost per unit", "1,2,3");
-    await pressButton("Save");
+    await pressButton("Save holding");
     expect(screen.getByText("Enter a number like 12,5")).toBeOnTheScreen();
     expect(getLots()).toHaveLength(1);
   });

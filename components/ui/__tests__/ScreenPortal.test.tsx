@@ -1,16 +1,18 @@
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { renderWithRuntime } from "@/dev/testing/renderWithRuntime";
+import { Portal } from "react-native-paper";
 import { ScreenPortal } from "../ScreenPortal";
 
 it("hides a layer from VoiceOver while it has a portal open", async () => {
-  await renderWithRuntime(
-    <ScreenPortal>
-      <Text>Sheet</Text>
+  await render(
+    <Portal.Host>
       <ScreenPortal>
-        <Text>Dialog</Text>
+        <Text>Sheet</Text>
+        <ScreenPortal>
+          <Text>Dialog</Text>
+        </ScreenPortal>
       </ScreenPortal>
-    </ScreenPortal>,
+    </Portal.Host>,
   );
 
   expect(await screen.findByText("Dialog")).toBeVisible();
