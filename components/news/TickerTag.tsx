@@ -22,7 +22,7 @@ export function TickerTag({ tickerId }: TickerTagProps): ReactElement {
       <AppText variant="label" tone="muted" style={styles.text}>
         {getDisplaySymbol(tickerId)}
       </AppText>
-      {quote && (
+      {quote && quote.changePct !== null && (
         <AppText
           variant="label"
           tone={quote.stale ? "muted" : TONE_BY_DIRECTION[getDirection(quote.changePct)]}

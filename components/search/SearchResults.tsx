@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { Ticker } from "@/core/prices/ticker";
 import { useTickerSearch } from "@/hooks/useTickerSearch";
@@ -18,11 +19,13 @@ export function SearchResults({ query, renderTicker }: SearchResultsProps): Reac
 
   if (hasNoMatch) {
     return (
-      <EmptyState
-        icon="magnify"
-        title="No results"
-        message={`Nothing matches “${query}”.\nTry a name or a symbol, such as AAPL.`}
-      />
+      <View style={styles.noResults}>
+        <EmptyState
+          icon="magnify"
+          title="No results"
+          message={`Nothing matches “${query}”.\nTry a name or a symbol, such as AAPL.`}
+        />
+      </View>
     );
   }
   return (
@@ -42,3 +45,8 @@ export function SearchResults({ query, renderTicker }: SearchResultsProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centered on the screen, the message would be behind the keyboard.
+  noResults: { paddingTop: 40 },
+});

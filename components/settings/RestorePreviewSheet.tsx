@@ -44,7 +44,14 @@ export function RestorePreviewSheet({
     <HoldingsSheet
       title="Restore this backup?"
       onClose={onClose}
-      footer={<Button label="Replace my data" isLoading={isRestoring} onPress={onConfirm} />}
+      footer={
+        <Button
+          mode="destructive"
+          label="Replace my data"
+          isLoading={isRestoring}
+          onPress={onConfirm}
+        />
+      }
     >
       <AppText tone="muted">{`Made on ${date} at ${time}`}</AppText>
       <View>

@@ -26,7 +26,9 @@ export function Chip({
   const isOption = isSelected !== undefined;
   const optionTone = isSelected ? "primary" : "muted";
   const tone = isOption ? optionTone : "default";
-  const { backgroundColor } = getToneColors(useAppTheme(), tone);
+  const { color, backgroundColor } = getToneColors(useAppTheme(), tone);
+  // In some themes the two backgrounds are too alike to show the selection alone.
+  const borderColor = isSelected ? color : backgroundColor;
   return (
     <Touchable
       role={isOption ? "checkbox" : "button"}
@@ -35,7 +37,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, icon && styles.chipWithIcon, { backgroundColor }]}>
+      <View style={[styles.chip, icon && styles.chipWithIcon, { backgroundColor, borderColor }]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
@@ -59,13 +61,14 @@ const styles = StyleSheet.create({
     minHeight: 34,
     minWidth: MIN_TOUCH_SIZE,
     borderRadius: 17,
-    paddingHorizontal: 13,
+    borderWidth: 1,
+    paddingHorizontal: 12,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 3,
   },
-  chipWithIcon: { paddingLeft: 8, paddingRight: 12 },
+  chipWithIcon: { paddingLeft: 7, paddingRight: 11 },
   label: { fontSize: 14, flexShrink: 1 },
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
   centered: { justifyContent: "center" },

@@ -17,8 +17,11 @@ interface SkeletonProps {
 /** A pulsing block in the position of content that is loading. */
 export function Skeleton({ width, height, radius = 7 }: SkeletonProps): ReactElement {
   const { colors } = useAppTheme();
-  const opacity = useSharedValue(0.6);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.3, { duration: 800 }), -1, true)), [opacity]);
+  const opacity = useSharedValue(0.5);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.28, { duration: 800 }), -1, true)),
+    [opacity],
+  );
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const shape = { width, height, borderRadius: radius, backgroundColor: colors.switchTrack };
   return <Animated.View style={[shape, pulseStyle]} />;

@@ -42,8 +42,8 @@ export function ChoiceRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 4, paddingRight: 12 },
-  option: { height: 28, paddingHorizontal: 8, borderRadius: 14, justifyContent: "center" },
+  row: { gap: 1, paddingRight: 12 },
+  option: { height: 28, paddingHorizontal: 7, borderRadius: 14, justifyContent: "center" },
   selectedOption: { backgroundColor: "#FFFFFF" },
   name: { color: "#FFFFFF", fontFamily: FONT_FAMILIES.medium, fontSize: 11 },
   selectedName: { color: "#12161D" },

@@ -15,6 +15,7 @@ scene("news", async ({ preview, capture }) => {
   await preview.sendControl("feeds/breaking");
   await preview.openApp({ path: "/news", hasSampleData: true });
   await expect(getStory(preview, "Nvidia leads")).toContainText("%");
+  await expect(getStory(preview, "Bitcoin funds")).toContainText("%");
   await capture("news");
 
   await getStory(preview, "Nvidia leads").click();
