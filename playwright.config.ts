@@ -30,7 +30,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },
   },
   webServer: {
-    command: "npm run dev",
+    // A production bundle is what ships, and it loads much faster.
+    command: "npm run dev -- --no-dev",
     cwd: __dirname,
     env: DEV_ENVIRONMENT,
     url: `${PREVIEW_URL}/status`,

@@ -23,3 +23,8 @@ export interface ServerState {
 /** A message on the control WebSocket. */
 export type ServerEvent =
   { type: "state"; state: ServerState } | { type: "push"; push: ReceivedPush };
+
+/** The development servers listen on the ports after Metro's. */
+export function getServerPorts(previewPort: number): { gatewayPort: number; controlPort: number } {
+  return { gatewayPort: previewPort + 1, controlPort: previewPort + 2 };
+}

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { getServerPorts } from "@/dev/protocol";
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().default("postgres://postgres@localhost:5432/skerry_dev"),
@@ -21,7 +22,6 @@ export function getDevConfig(environment: Record<string, string | undefined>): D
     databaseUrl: DATABASE_URL,
     host: DEV_HOST,
     previewPort: DEV_PORT,
-    gatewayPort: DEV_PORT + 1,
-    controlPort: DEV_PORT + 2,
+    ...getServerPorts(DEV_PORT),
   };
 }

@@ -8,7 +8,7 @@ async function runDevServer(): Promise<void> {
   await startBackend(config);
 
   // The backend runs in this process, so exiting stops it.
-  const expo = startExpo(config);
+  const expo = startExpo(config, process.argv.slice(2));
   expo.on("exit", (exitCode) => process.exit(exitCode ?? 0));
   process.on("exit", () => expo.kill());
   process.on("SIGINT", () => process.exit());

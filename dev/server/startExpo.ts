@@ -3,8 +3,8 @@ import path from "node:path";
 import type { DevConfig } from "./getDevConfig";
 
 /** Starts Metro on the dev/ project. Only its errors reach the terminal. */
-export function startExpo(config: DevConfig): ChildProcess {
-  const { host, previewPort, gatewayPort, controlPort } = config;
+export function startExpo(config: DevConfig, expoArguments: string[]): ChildProcess {
+  const { host, previewPort } = config;
   return spawn(
     process.execPath,
     [
@@ -16,6 +16,7 @@ export function startExpo(config: DevConfig): ChildProcess {
       "--dev-client",
       `--port=${previewPort}`,
       ...(host === "127.0.0.1" ? ["--localhost"] : []),
+      ...expoArguments,
     ],
     {
       cwd: path.dirname(__dirname),
@@ -27,8 +28,6 @@ export function startExpo(config: DevConfig): ChildProcess {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
         EXPO_NO_TYPESCRIPT_SETUP: "1",
-        EXPO_PUBLIC_GATEWAY_URL: `http://${host}:${gatewayPort}`,
-        EXPO_PUBLIC_CONTROL_URL: `http://${host}:${controlPort}`,
       },
     },
   );
