@@ -42,7 +42,7 @@ const DISPLAY_BY_PHASE: Record<IslandPhase, PhaseDisplay> = {
   disabled: {
     title: "Live Activities are off",
     tone: "warning",
-    note: "The island needs them. Turn on Live Activities for Skerry in Settings.",
+    note: "Turn them on for Skerry to use the island.",
     hasWideButton: true,
   },
 };

@@ -74,5 +74,11 @@ function HeldCard({ holding }: { holding: Holding }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", paddingRight: 10, gap: 4 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: 12,
+    paddingRight: 10,
+    gap: 4,
+  },
 });

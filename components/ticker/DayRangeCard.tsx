@@ -40,7 +40,7 @@ export function DayRangeCard({ tickerId }: DayRangeCardProps): ReactElement {
         <AppText variant="secondary" tone="muted">
           Day range
         </AppText>
-        <AppText variant="secondary" tone="muted">
+        <AppText variant="secondary" tone="muted" style={styles.dayOpen}>
           Price at midnight{" "}
           <AppText variant="label" isNumeric>
             {openText}
@@ -69,6 +69,7 @@ export function DayRangeCard({ tickerId }: DayRangeCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingVertical: 13, gap: 9 },
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
+  dayOpen: { flexShrink: 1 },
   track: { height: 4, borderRadius: 2 },
   fill: { height: 4, borderRadius: 2 },
   thumb: {

@@ -76,7 +76,12 @@ export function TickerChart({ tickerId }: TickerChartProps): ReactElement {
         onChange={stores.chart.selectInterval}
       />
       {status === "failed" && lastCandle && (
-        <Banner icon="history" text="The chart is out of date" detail="Retry" onPress={retryLoad} />
+        <Banner
+          icon="history"
+          text="The chart is out of date"
+          detail="Try again"
+          onPress={retryLoad}
+        />
       )}
     </View>
   );
@@ -90,7 +95,7 @@ interface ChartFailureProps {
 function ChartFailure({ isOnline, onRetry }: ChartFailureProps): ReactElement {
   return (
     <ChartMessage
-      icon={isOnline ? "alert-circle-outline" : "wifi-off"}
+      icon={isOnline ? "alert-circle-outline" : "cloud-off-outline"}
       tone="warning"
       title={isOnline ? "Couldn't load the chart" : "You're offline"}
       message={
@@ -99,11 +104,11 @@ function ChartFailure({ isOnline, onRetry }: ChartFailureProps): ReactElement {
           : "The chart loads when you reconnect."
       }
     >
-      <Button isCompact mode="tonal" icon="refresh" label="Try again" onPress={onRetry} />
+      <Button isCompact mode="tonal" label="Try again" onPress={onRetry} />
     </ChartMessage>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 8 },
+  section: { gap: 12 },
 });

@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
+import { CreateAlertButton } from "@/components/alerts/CreateAlertButton";
 import { RelatedHeadlines } from "@/components/news/RelatedHeadlines";
+import { AddHoldingButton } from "@/components/portfolio/AddHoldingButton";
 import { TickerHoldingCard } from "@/components/portfolio/TickerHoldingCard";
 import { AppText } from "@/components/ui/AppText";
+import { EqualColumns } from "@/components/ui/EqualColumns";
 import { Screen, ScreenContent } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { DISCLAIMER } from "@/constants/copy";
@@ -13,7 +17,6 @@ import { useTicker } from "@/hooks/useTicker";
 import { getCandleEntry } from "@/stores/chart/chartStore";
 import { DayRangeCard } from "./DayRangeCard";
 import { PriceHeader } from "./PriceHeader";
-import { TickerActions } from "./TickerActions";
 import { TickerChart } from "./TickerChart";
 import { TickerNotFound } from "./TickerNotFound";
 import { WatchButton } from "./WatchButton";
@@ -36,14 +39,17 @@ export function TickerScreen({ tickerId }: TickerScreenProps): ReactElement {
       <StackHeader title={getDisplaySymbol(tickerId)}>
         {ticker && <WatchButton ticker={ticker} />}
       </StackHeader>
-      <ScreenContent>
+      <ScreenContent contentContainerStyle={styles.content}>
         <PriceHeader tickerId={tickerId} ticker={ticker} />
         <TickerChart tickerId={tickerId} />
         <DayRangeCard tickerId={tickerId} />
         {ticker && (
           <>
             <TickerHoldingCard ticker={ticker} />
-            <TickerActions ticker={ticker} />
+            <EqualColumns>
+              <AddHoldingButton ticker={ticker} />
+              <CreateAlertButton ticker={ticker} />
+            </EqualColumns>
             <RelatedHeadlines ticker={ticker} />
           </>
         )}
@@ -54,3 +60,8 @@ export function TickerScreen({ tickerId }: TickerScreenProps): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tighter than other screens, so that the actions fit above the home indicator at 852 pt.
+  content: { paddingTop: 0, gap: 12 },
+});

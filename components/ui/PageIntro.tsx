@@ -27,5 +27,5 @@ export function PageIntro({ icon, title, message }: PageIntroProps): ReactElemen
 const styles = StyleSheet.create({
   intro: { alignItems: "center", paddingHorizontal: 16, paddingVertical: 10, gap: 4 },
   title: { marginTop: 10 },
-  message: { fontSize: 15, lineHeight: 21 },
+  message: { maxWidth: 320, fontSize: 15, lineHeight: 21 },
 });

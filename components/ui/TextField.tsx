@@ -1,5 +1,6 @@
-import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from "react";
 import {
+  AccessibilityInfo,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -38,6 +39,10 @@ export function TextField({
   // In a sheet, `value` arrives through a portal one render late, which would move the cursor.
   const [text, setText] = useState(value);
   useLayoutEffect(() => setText(value), [value]);
+  // iOS does not announce the alert role.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
   const validBorderColor = isFocused ? colors.primary : colors.switchTrack;
   const isNumeric = inputProps.inputMode === "decimal" || inputProps.inputMode === "numeric";
   return (
