@@ -54,8 +54,8 @@ export const PALETTES: Record<ColorTheme, Palette> = {
     gradient: ["#8F5708", "#8C3348"],
   },
   slate: {
-    light: { primary: "#3F4D63", onPrimary: "#FFFFFF", primaryContainer: "#DDE3ED" },
-    dark: { primary: "#C3CDDE", onPrimary: "#1D2736", primaryContainer: "#323B4C" },
+    light: { primary: "#27344A", onPrimary: "#FFFFFF", primaryContainer: "#DDE3ED" },
+    dark: { primary: "#DCE3F0", onPrimary: "#1D2736", primaryContainer: "#323B4C" },
     swatch: "#909BAF",
     switchTrackOn: "#748199",
     gradient: ["#4D5B73", "#252E3F"],

@@ -13,7 +13,14 @@ export function ChangePill({ text, tone }: ChangePillProps): ReactElement {
   const { backgroundColor } = getToneColors(useAppTheme(), tone);
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      <AppText variant="label" tone={tone} isNumeric isCentered numberOfLines={1}>
+      <AppText
+        variant="label"
+        tone={tone}
+        isNumeric
+        isCentered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {text}
       </AppText>
     </View>
@@ -21,5 +28,11 @@ export function ChangePill({ text, tone }: ChangePillProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: { minWidth: 68, borderRadius: 8, paddingHorizontal: 7, paddingVertical: 2.5 },
+  pill: {
+    minWidth: 68,
+    maxWidth: "100%",
+    borderRadius: 8,
+    paddingHorizontal: 7,
+    paddingVertical: 2.5,
+  },
 });
