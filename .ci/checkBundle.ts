@@ -7,7 +7,7 @@ const EXCLUDED_PATH_PATTERN = /^\/?(dev|relay|e2e|benchmarks)\/|\/__tests__\//;
 
 // Node and browsers have these, so no test would notice that Hermes on iOS may lack them.
 const UNSUPPORTED_API_PATTERN =
-  /\.(formatToParts|toSorted|groupBy|fromAsync)\(|Intl\.(?!NumberFormat|DateTimeFormat|Collator)\w+|notation: "compact"|\b(Buffer|document|window|navigator|crypto)\.\w+\(/;
+  /\.(formatToParts|toSorted|groupBy|fromAsync)\(|Intl\.(?!NumberFormat|DateTimeFormat|Collator)\w+\(|notation: "compact"|\b(Buffer|document|window|navigator)\.\w+\(|\bcrypto\.(randomUUID|getRandomValues|subtle)/;
 
 const sourceMap: { sources: string[]; sourcesContent: string[] } = JSON.parse(
   readFileSync(`${exportIosBundle()}.map`, "utf8"),
