@@ -2,6 +2,7 @@ import PQueue from "p-queue";
 import { createPriceHistory, type PriceHistory } from "@/core/alerts/priceHistory";
 import type { Quote } from "@/core/prices/quote";
 import { getSourceId, type SourceId } from "@/core/prices/ticker";
+import { SPARK_BATCH_SIZE } from "@/core/prices/yahoo/fetchYahooQuotes";
 import { SECOND_MS } from "@/core/time/clock";
 import type { PriceFeed } from "@/relay/prices/createPriceFeed";
 import type { RelayContext } from "@/relay/runtime/relayContext";
@@ -9,6 +10,11 @@ import type { RelayContext } from "@/relay/runtime/relayContext";
 /** Backfills share each provider's rate limit with the quotes, which must not wait behind them. */
 const MAX_BACKFILLS_PER_SOURCE = 2;
 const BACKFILL_RETRY_MS = 15 * SECOND_MS;
+/**
+ * Yahoo is asked for new symbols at a bounded rate. One request per sample stays within that rate,
+ * so a backlog of invalid symbols waits here and not ahead of an island's tickers.
+ */
+const MAX_NEW_MARKET_TICKERS_PER_SAMPLE = SPARK_BATCH_SIZE;
 
 export interface TickerSnapshot {
   quote: Quote;
@@ -54,20 +60,28 @@ export function createHistoryTracker(
     void backfillQueues[getSourceId(quote.tickerId)].add(() => backfillHistory(ticker, quote));
   }
 
+  function updateTrackedTickers(tickerIds: Set<string>): void {
+    for (const tickerId of tickerById.keys()) {
+      if (!tickerIds.has(tickerId)) tickerById.delete(tickerId);
+    }
+    const newIds = [...tickerIds].filter((tickerId) => !tickerById.has(tickerId));
+    const cryptoIds = newIds.filter((tickerId) => getSourceId(tickerId) === "crypto");
+    // The newest, so that a rule added during a backlog does not wait for it.
+    const marketIds = newIds
+      .filter((tickerId) => getSourceId(tickerId) === "market")
+      .slice(-MAX_NEW_MARKET_TICKERS_PER_SAMPLE);
+    for (const tickerId of [...cryptoIds, ...marketIds]) {
+      tickerById.set(tickerId, { history: createPriceHistory(), nextBackfillAt: 0 });
+    }
+  }
+
   return {
     sampleTickers(tickerIds, nowMs) {
-      for (const tickerId of tickerById.keys()) {
-        if (!tickerIds.has(tickerId)) tickerById.delete(tickerId);
-      }
+      updateTrackedTickers(tickerIds);
       const snapshotByTickerId = new Map<string, TickerSnapshot>();
-      for (const tickerId of tickerIds) {
+      for (const [tickerId, ticker] of tickerById) {
         const quote = priceFeed.getQuote(tickerId, 0);
         if (!quote || quote.stale) continue;
-        const ticker = tickerById.get(tickerId) ?? {
-          history: createPriceHistory(),
-          nextBackfillAt: 0,
-        };
-        tickerById.set(tickerId, ticker);
         ticker.history.recordPrice(quote.price, nowMs);
         if (ticker.history.hasNewGap() && nowMs >= ticker.nextBackfillAt) {
           queueBackfill(ticker, quote);
