@@ -9,7 +9,10 @@ import { getSourceId, SOURCE_IDS, type SourceId } from "./ticker";
 export interface QuoteTracker {
   /** Replaces the tracked set. Tickers that stay keep their state; new ones load in this order. */
   setTickerIds(tickerIds: Iterable<string>): void;
-  /** Returns the same object while nothing changed, and undefined before the first price. */
+  /**
+   * Returns undefined before the first price. Consecutive calls for one ticker and offset return the
+   * same object while nothing changed.
+   */
   getQuote(tickerId: string, tzOffsetMin: number): Quote | undefined;
   /** Every accepted price or confirmation. Completes on `stop`. */
   sourceQuotes$: Observable<SourceQuote[]>;

@@ -4,6 +4,7 @@ import type { Candle } from "./candle";
 import { condenseBars, type DayFigures, getDayFigures, MISSING_DAY_FIGURES } from "./dayFigures";
 import { createDaySeries, type DaySeries, extendDaySeries } from "./daySeries";
 import { isQuoteStale } from "./isQuoteStale";
+import { unpackCandles } from "./packedCandles";
 import type { Quote, SourceQuote } from "./quote";
 
 /** A longer pause between two prices leaves a gap in the series. Closed markets pause 1 minute. */
@@ -19,13 +20,10 @@ export interface TrackedTicker {
   getQuote(tzOffsetMin: number, nowMs: number): Quote | undefined;
 }
 
-/** What was last computed for one offset. */
-interface OffsetCache {
+/** The completed bars, condensed for the day that starts at `midnightMs`. */
+interface CondensedDay {
   midnightMs: number;
-  completedBars: Candle[] | undefined;
-  condensedBars: Candle[];
-  revision: number;
-  quote?: Quote;
+  bars: Candle[];
 }
 
 function hasSameValues(a: number[], b: number[]): boolean {
@@ -59,36 +57,33 @@ function buildQuote(
 }
 
 export function createTrackedTicker(): TrackedTicker {
-  const cacheByOffset = new Map<number, OffsetCache>();
+  const dayByOffset = new Map<number, CondensedDay>();
   let sourceQuote: SourceQuote | undefined;
   let series: DaySeries | undefined;
   let sparkline: number[] = [];
   /** The time of the last price before a gap in the series. */
   let gapStartAt: number | undefined;
-  /** Increases with each change of the source quote or the series. */
-  let revision = 0;
+  // Only the last quote is kept: in the relay, one per offset costs more to collect than to build.
+  let lastQuote: Quote | undefined;
+  let lastMidnightMs = 0;
 
   function replaceSeries(nextSeries: DaySeries): void {
     if (nextSeries === series) return;
+    if (nextSeries.completedBars !== series?.completedBars) dayByOffset.clear();
     series = nextSeries;
     const nextSparkline = [...series.sparklineStart, series.lastBar.close];
     if (!hasSameValues(nextSparkline, sparkline)) sparkline = nextSparkline;
   }
 
-  function getOffsetCache(tzOffsetMin: number, midnightMs: number): OffsetCache {
-    const completedBars = series?.completedBars;
-    const cache = cacheByOffset.get(tzOffsetMin);
-    if (cache?.midnightMs === midnightMs && cache.completedBars === completedBars) return cache;
-    const condensedBars = condenseBars(completedBars ?? [], midnightMs);
-    const nextCache = { midnightMs, completedBars, condensedBars, revision, quote: undefined };
-    cacheByOffset.set(tzOffsetMin, nextCache);
-    return nextCache;
-  }
-
-  function computeFigures({ midnightMs, condensedBars }: OffsetCache, price: number): DayFigures {
+  function computeFigures(price: number, tzOffsetMin: number, midnightMs: number): DayFigures {
     const isMidnightInGap = gapStartAt !== undefined && gapStartAt < midnightMs;
     if (!series || isMidnightInGap) return MISSING_DAY_FIGURES;
-    return getDayFigures([...condensedBars, series.lastBar], price, midnightMs);
+    let day = dayByOffset.get(tzOffsetMin);
+    if (day?.midnightMs !== midnightMs) {
+      day = { midnightMs, bars: condenseBars(unpackCandles(series.completedBars), midnightMs) };
+      dayByOffset.set(tzOffsetMin, day);
+    }
+    return getDayFigures([...day.bars, series.lastBar], price, midnightMs);
   }
 
   return {
@@ -98,7 +93,7 @@ export function createTrackedTicker(): TrackedTicker {
         gapStartAt ??= sourceQuote.updatedAt;
       }
       sourceQuote = quote;
-      revision += 1;
+      lastQuote = undefined;
       if (series) replaceSeries(extendDaySeries(series, quote));
       return true;
     },
@@ -109,7 +104,7 @@ export function createTrackedTicker(): TrackedTicker {
       const lastBar = candles.at(-1);
       if (!sourceQuote || !lastBar) return;
       gapStartAt = undefined;
-      revision += 1;
+      lastQuote = undefined;
       replaceSeries(extendDaySeries(createDaySeries(candles.slice(0, -1), lastBar), sourceQuote));
     },
 
@@ -118,13 +113,12 @@ export function createTrackedTicker(): TrackedTicker {
       const stale = isQuoteStale(sourceQuote, nowMs);
       // A stale price keeps the change of its own day, because today's is unknown.
       const midnightMs = getLocalMidnightMs(stale ? sourceQuote.updatedAt : nowMs, tzOffsetMin);
-      const cache = getOffsetCache(tzOffsetMin, midnightMs);
-      if (cache.revision !== revision || cache.quote?.stale !== stale) {
-        const figures = computeFigures(cache, sourceQuote.price);
-        cache.quote = buildQuote(sourceQuote, figures, sparkline, stale);
-        cache.revision = revision;
+      if (lastQuote?.stale !== stale || lastMidnightMs !== midnightMs) {
+        const figures = computeFigures(sourceQuote.price, tzOffsetMin, midnightMs);
+        lastQuote = buildQuote(sourceQuote, figures, sparkline, stale);
+        lastMidnightMs = midnightMs;
       }
-      return cache.quote;
+      return lastQuote;
     },
   };
 }

@@ -25,13 +25,10 @@ export function getDayFigures(bars: Candle[], price: number, midnightMs: number)
   return { dayOpen, changePct: ((price - dayOpen) / dayOpen) * 100, dayLow, dayHigh };
 }
 
-/** Returns at most two bars that give the same day figures as `bars`, at a fraction of the cost. */
+/** Returns at most one bar that, followed by a later bar, gives the same day figures as `bars`. */
 export function condenseBars(bars: Candle[], midnightMs: number): Candle[] {
-  const todayIndex = bars.findLastIndex(({ time }) => time < midnightMs) + 1;
-  const barBeforeMidnight = bars[todayIndex - 1];
-  const condensedBars = barBeforeMidnight ? [barBeforeMidnight] : [];
-  const todayBars = bars.slice(todayIndex);
-  return todayBars.length === 0
-    ? condensedBars
-    : [...condensedBars, todayBars.reduce(mergeCandles)];
+  const todayBars = bars.filter(({ time }) => time >= midnightMs);
+  if (todayBars.length === 0) return bars.slice(-1);
+  const { high, low, close } = todayBars.reduce(mergeCandles);
+  return [{ time: midnightMs, open: getDayOpen(bars, midnightMs) ?? 0, high, low, close }];
 }

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "../time/clock";
 import { type Candle, INTERVAL_MS } from "./candle";
+import { type PackedCandles, packCandles, unpackCandles } from "./packedCandles";
 import { DAY_SERIES_INTERVALS } from "./priceSource";
 import type { SourceQuote } from "./quote";
 import { getSourceId } from "./ticker";
@@ -9,7 +10,7 @@ const MAX_SPARKLINE_POINTS = 48;
 /** Most prices change only `lastBar`, so whatever derives from the other fields can be cached. */
 export interface DaySeries {
   /** One day of bars, and the bar before them, whose close can be a day open. */
-  completedBars: Candle[];
+  completedBars: PackedCandles;
   lastBar: Candle;
   /** The sparkline without its last point, which is the current price. */
   sparklineStart: number[];
@@ -28,7 +29,7 @@ export function createDaySeries(bars: Candle[], lastBar: Candle): DaySeries {
   const dayStartIndex = bars.findLastIndex(({ time }) => time <= lastBar.time - DAY_MS) + 1;
   const opens = [...bars.slice(dayStartIndex), lastBar].map(({ open }) => open);
   return {
-    completedBars: bars.slice(Math.max(dayStartIndex - 1, 0)),
+    completedBars: packCandles(bars.slice(Math.max(dayStartIndex - 1, 0))),
     lastBar,
     sparklineStart: samplePrices(opens, MAX_SPARKLINE_POINTS - 1),
   };
@@ -44,7 +45,7 @@ export function extendDaySeries(series: DaySeries, quote: SourceQuote): DaySerie
   // The price of a closed market is the close of its last bar, however late it arrives.
   if (time > lastBar.time && !quote.isMarketClosed) {
     const newBar = { time, open: price, high: price, low: price, close: price };
-    return createDaySeries([...completedBars, lastBar], newBar);
+    return createDaySeries([...unpackCandles(completedBars), lastBar], newBar);
   }
   if (lastBar.close === price) return series;
   const high = Math.max(lastBar.high, price);
