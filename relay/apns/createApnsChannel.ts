@@ -1,7 +1,7 @@
-import pLimit from "p-limit";
 import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { classifyFailure, type Failure } from "@/relay/apns/classifyFailure";
+import { createSemaphore } from "@/relay/apns/createSemaphore";
 import { type ApnsConnections, openApnsConnections } from "@/relay/apns/openApnsConnections";
 import type { Push, PushOutcome } from "@/relay/apns/push";
 import type { ApnsConfig, ApnsEndpoint } from "@/relay/config";
@@ -33,6 +33,7 @@ export function createApnsChannel(
   let failureCount = 0;
   let reconnectCount = 0;
   let pausedUntil = 0;
+  const streams = createSemaphore(config.connectionCount * MAX_STREAMS_PER_CONNECTION);
   const loggedReasons = new Set<string>();
 
   function reconnect(newStatus: ApnsStatus, reason: string): void {
@@ -93,10 +94,15 @@ export function createApnsChannel(
     return failure?.outcome ?? { type: "accepted" };
   }
 
-  const limitConcurrency = pLimit(config.connectionCount * MAX_STREAMS_PER_CONNECTION);
-
   return {
-    sendPush: (push) => limitConcurrency(deliverPush, push),
+    async sendPush(push) {
+      await streams.acquire();
+      try {
+        return await deliverPush(push);
+      } finally {
+        streams.release();
+      }
+    },
     getStatus: () => status,
     close: () => connections.close(),
   };
