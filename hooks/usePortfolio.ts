@@ -4,7 +4,7 @@ import { useShallow } from "zustand/shallow";
 import { type CurrencyGroup, groupByCurrency } from "@/core/portfolio/currencyGroup";
 import { createFigureFormatter, type FigureFormatter } from "@/core/portfolio/formatFigures";
 import type { Holding } from "@/core/portfolio/holding";
-import { aggregatePosition } from "@/core/portfolio/position";
+import { getCachedPosition } from "@/core/portfolio/position";
 import { getCachedValuation, type Valuation } from "@/core/portfolio/valuation";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { getLocalDate } from "@/core/time/localDay";
@@ -33,7 +33,7 @@ export function useHolding(tickerId: string): Holding | undefined {
 function useValuations(holdings: Holding[]): Valuation[] {
   const today = useToday();
   const positions = useMemo(
-    () => holdings.map((holding) => aggregatePosition(holding, today)),
+    () => holdings.map((holding) => getCachedPosition(holding, today)),
     [holdings, today],
   );
   return useStore(

@@ -1,6 +1,6 @@
 import Big from "big.js";
 import type { Ticker } from "../prices/ticker";
-import type { LotFields } from "./holding";
+import type { Holding, LotFields } from "./holding";
 
 /** The sums over a holding's lots. No part of it depends on a price. */
 export interface Position {
@@ -41,4 +41,15 @@ export function aggregatePosition(
     quantityBoughtToday,
     costBoughtToday,
   };
+}
+
+const cacheByHolding = new WeakMap<Holding, { today: string; position: Position }>();
+
+/** Like `aggregatePosition`, but an edit to one holding does not sum the others again. */
+export function getCachedPosition(holding: Holding, today: string): Position {
+  const cached = cacheByHolding.get(holding);
+  if (cached?.today === today) return cached.position;
+  const position = aggregatePosition(holding, today);
+  cacheByHolding.set(holding, { today, position });
+  return position;
 }
