@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { ControlPanel } from "@/dev/controls/ControlPanel";
 import type { DevEnvironmentProps } from "@/dev/devEnvironment";
@@ -30,9 +30,11 @@ export function Preview({
   }
   return (
     <View style={[styles.page, styles.columns, { backgroundColor: colors.page }]}>
-      <ScrollView style={styles.phoneColumn} contentContainerStyle={styles.phoneContent}>
-        <PhoneFrame environment={environment}>{children}</PhoneFrame>
-      </ScrollView>
+      <View testID="phone-column" style={styles.phoneColumn}>
+        <View style={styles.phoneContent}>
+          <PhoneFrame environment={environment}>{children}</PhoneFrame>
+        </View>
+      </View>
       <ControlPanel environment={environment} />
     </View>
   );
@@ -41,6 +43,7 @@ export function Preview({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   columns: { flexDirection: "row", justifyContent: "center", gap: 16 },
-  phoneColumn: { flexGrow: 0, flexShrink: 0 },
+  // Not a ScrollView, inside which the app's virtualized lists would count as nested.
+  phoneColumn: { overflow: "scroll" },
   phoneContent: { flexGrow: 1, justifyContent: "center", padding: 16 },
 });

@@ -24,6 +24,7 @@
       textarea {
         outline: none;
       }
+      [data-testid="phone-column"],
       [data-testid="phone"] * {
         scrollbar-width: none;
       }
