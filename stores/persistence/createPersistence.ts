@@ -44,7 +44,7 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     if (status.getState().hasWriteError === isSaved) status.setState({ hasWriteError: !isSaved });
   });
   let isHydrated = false;
-  // The UI and the background task can both ask for hydration.
+  // `startApp` and the background task can both ask for hydration.
   let pendingHydration: Promise<UnreadableEntry[]> | null = null;
 
   async function finishInterruptedReplacement(): Promise<void> {
