@@ -1,3 +1,4 @@
+import { getChangePct } from "../prices/getChangePct";
 import { MINUTE_MS } from "../time/clock";
 import type { PriceHistory, PriceSample } from "./priceHistory";
 
@@ -43,7 +44,7 @@ export function evaluateAlertRule(
   if (!sample) return undefined;
   const referencePrice = selectReference(sample, lastFiring, windowStartMs).price;
   if (!(price > 0 && referencePrice > 0)) return undefined;
-  const changePct = ((price - referencePrice) / referencePrice) * 100;
+  const changePct = getChangePct(price, referencePrice);
   const hasReachedThreshold = Math.abs(changePct) >= thresholdPct - TOLERANCE_PCT;
   return hasReachedThreshold ? { referencePrice, changePct } : undefined;
 }

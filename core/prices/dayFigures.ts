@@ -1,4 +1,5 @@
 import type { Candle } from "./candle";
+import { getChangePct } from "./getChangePct";
 import { getDayOpen } from "./getDayOpen";
 import { mergeCandles } from "./mergeCandles";
 import type { Quote } from "./quote";
@@ -22,7 +23,7 @@ export function getDayFigures(bars: Candle[], price: number, midnightMs: number)
     dayLow = Math.min(dayLow, bar.low);
     dayHigh = Math.max(dayHigh, bar.high);
   }
-  return { dayOpen, changePct: ((price - dayOpen) / dayOpen) * 100, dayLow, dayHigh };
+  return { dayOpen, changePct: getChangePct(price, dayOpen), dayLow, dayHigh };
 }
 
 /** Returns at most one bar that, followed by a later bar, gives the same day figures as `bars`. */

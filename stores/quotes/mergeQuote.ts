@@ -1,3 +1,4 @@
+import { getChangePct } from "@/core/prices/getChangePct";
 import { isQuoteStale } from "@/core/prices/isQuoteStale";
 import type { Quote } from "@/core/prices/quote";
 import { getLocalMidnightMs } from "@/core/time/localDay";
@@ -20,7 +21,7 @@ export function mergeQuote(quote: Quote, stored: Quote | undefined, tzOffsetMin:
   return {
     ...quote,
     dayOpen,
-    changePct: (quote.price / dayOpen - 1) * 100,
+    changePct: getChangePct(quote.price, dayOpen),
     dayLow: Math.min(dayLow ?? quote.price, quote.price),
     dayHigh: Math.max(dayHigh ?? quote.price, quote.price),
     sparkline,

@@ -1,0 +1,3 @@
+export function getChangePct(price: number, referencePrice: number): number {
+  return ((price - referencePrice) / referencePrice) * 100;
+}
