@@ -1,10 +1,14 @@
 import { MINUTE_MS } from "../time/clock";
 import { getLocalMidnightMs } from "../time/localDay";
 import type { Candle } from "./candle";
-import { condenseBars, type DayFigures, getDayFigures, MISSING_DAY_FIGURES } from "./dayFigures";
+import {
+  type DayFigures,
+  getDayFigures,
+  MISSING_DAY_FIGURES,
+  selectMidnightBars,
+} from "./dayFigures";
 import { createDaySeries, type DaySeries, extendDaySeries } from "./daySeries";
 import { isQuoteStale } from "./isQuoteStale";
-import { unpackCandles } from "./packedCandles";
 import type { Quote, SourceQuote } from "./quote";
 
 /** A longer pause between two prices leaves a gap in the series. Closed markets pause 1 minute. */
@@ -18,12 +22,6 @@ export interface TrackedTicker {
   isSeriesNeeded(): boolean;
   setSeries(series: Candle[]): void;
   getQuote(tzOffsetMin: number, nowMs: number): Quote | undefined;
-}
-
-/** The completed bars, condensed for the day that starts at `midnightMs`. */
-interface CondensedDay {
-  midnightMs: number;
-  bars: Candle[];
 }
 
 function hasSameValues(a: number[], b: number[]): boolean {
@@ -57,7 +55,6 @@ function buildQuote(
 }
 
 export function createTrackedTicker(): TrackedTicker {
-  const dayByOffset = new Map<number, CondensedDay>();
   let sourceQuote: SourceQuote | undefined;
   let series: DaySeries | undefined;
   let sparkline: number[] = [];
@@ -69,21 +66,17 @@ export function createTrackedTicker(): TrackedTicker {
 
   function replaceSeries(nextSeries: DaySeries): void {
     if (nextSeries === series) return;
-    if (nextSeries.completedBars !== series?.completedBars) dayByOffset.clear();
     series = nextSeries;
     const nextSparkline = [...series.sparklineStart, series.lastBar.close];
     if (!hasSameValues(nextSparkline, sparkline)) sparkline = nextSparkline;
   }
 
-  function computeFigures(price: number, tzOffsetMin: number, midnightMs: number): DayFigures {
+  function computeFigures(price: number, midnightMs: number): DayFigures {
     const isMidnightInGap = gapStartAt !== undefined && gapStartAt < midnightMs;
     if (!series || isMidnightInGap) return MISSING_DAY_FIGURES;
-    let day = dayByOffset.get(tzOffsetMin);
-    if (day?.midnightMs !== midnightMs) {
-      day = { midnightMs, bars: condenseBars(unpackCandles(series.completedBars), midnightMs) };
-      dayByOffset.set(tzOffsetMin, day);
-    }
-    return getDayFigures([...day.bars, series.lastBar], price, midnightMs);
+    const bars = selectMidnightBars(series.completedBars, midnightMs);
+    bars.push(series.lastBar);
+    return getDayFigures(bars, price, midnightMs);
   }
 
   return {
@@ -114,7 +107,7 @@ export function createTrackedTicker(): TrackedTicker {
       // A stale price keeps the change of its own day, because today's is unknown.
       const midnightMs = getLocalMidnightMs(stale ? sourceQuote.updatedAt : nowMs, tzOffsetMin);
       if (lastQuote?.stale !== stale || lastMidnightMs !== midnightMs) {
-        const figures = computeFigures(sourceQuote.price, tzOffsetMin, midnightMs);
+        const figures = computeFigures(sourceQuote.price, midnightMs);
         lastQuote = buildQuote(sourceQuote, figures, sparkline, stale);
         lastMidnightMs = midnightMs;
       }

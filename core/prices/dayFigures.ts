@@ -1,7 +1,7 @@
 import type { Candle } from "./candle";
 import { getChangePct } from "./getChangePct";
 import { getDayOpen } from "./getDayOpen";
-import { mergeCandles } from "./mergeCandles";
+import { countCandlesBefore, type PackedCandles, unpackCandles } from "./packedCandles";
 import type { Quote } from "./quote";
 
 export type DayFigures = Pick<Quote, "dayOpen" | "changePct" | "dayLow" | "dayHigh">;
@@ -26,10 +26,23 @@ export function getDayFigures(bars: Candle[], price: number, midnightMs: number)
   return { dayOpen, changePct: getChangePct(price, dayOpen), dayLow, dayHigh };
 }
 
-/** Returns at most one bar that, followed by a later bar, gives the same day figures as `bars`. */
-export function condenseBars(bars: Candle[], midnightMs: number): Candle[] {
-  const todayBars = bars.filter(({ time }) => time >= midnightMs);
-  if (todayBars.length === 0) return bars.slice(-1);
-  const { high, low, close } = todayBars.reduce(mergeCandles);
-  return [{ time: midnightMs, open: getDayOpen(bars, midnightMs) ?? 0, high, low, close }];
+/** Widens the range of each bar to cover all later bars, so that one bar gives a day's range. */
+export function accumulateRanges(bars: Candle[]): Candle[] {
+  let high = Number.NEGATIVE_INFINITY;
+  let low = Number.POSITIVE_INFINITY;
+  const newestFirst = [...bars].reverse().map((bar) => {
+    high = Math.max(high, bar.high);
+    low = Math.min(low, bar.low);
+    return { time: bar.time, open: bar.open, high, low, close: bar.close };
+  });
+  return newestFirst.reverse();
+}
+
+/**
+ * Returns the last bar before `midnightMs` and the first one from then on. With the ranges of
+ * `accumulateRanges`, these two give the same day figures as all of `bars`.
+ */
+export function selectMidnightBars(bars: PackedCandles, midnightMs: number): Candle[] {
+  const index = countCandlesBefore(bars, midnightMs);
+  return unpackCandles(bars, Math.max(index - 1, 0), index + 1);
 }

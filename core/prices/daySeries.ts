@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "../time/clock";
 import { type Candle, INTERVAL_MS } from "./candle";
+import { accumulateRanges } from "./dayFigures";
 import { type PackedCandles, packCandles, unpackCandles } from "./packedCandles";
 import { DAY_SERIES_INTERVALS } from "./priceSource";
 import type { SourceQuote } from "./quote";
@@ -9,7 +10,10 @@ const MAX_SPARKLINE_POINTS = 48;
 
 /** Most prices change only `lastBar`, so whatever derives from the other fields can be cached. */
 export interface DaySeries {
-  /** One day of bars, and the bar before them, whose close can be a day open. */
+  /**
+   * One day of bars, and the bar before them, whose close can be a day open. Their ranges are those
+   * of `accumulateRanges`.
+   */
   completedBars: PackedCandles;
   lastBar: Candle;
   /** The sparkline without its last point, which is the current price. */
@@ -29,7 +33,7 @@ export function createDaySeries(bars: Candle[], lastBar: Candle): DaySeries {
   const dayStartIndex = bars.findLastIndex(({ time }) => time <= lastBar.time - DAY_MS) + 1;
   const opens = [...bars.slice(dayStartIndex), lastBar].map(({ open }) => open);
   return {
-    completedBars: packCandles(bars.slice(Math.max(dayStartIndex - 1, 0))),
+    completedBars: packCandles(accumulateRanges(bars.slice(Math.max(dayStartIndex - 1, 0)))),
     lastBar,
     sparklineStart: samplePrices(opens, MAX_SPARKLINE_POINTS - 1),
   };
@@ -37,7 +41,7 @@ export function createDaySeries(bars: Candle[], lastBar: Candle): DaySeries {
 
 /** Returns a series that ends with the price of `quote`, or `series` itself if it already does. */
 export function extendDaySeries(series: DaySeries, quote: SourceQuote): DaySeries {
-  const { completedBars, lastBar } = series;
+  const { completedBars, lastBar, sparklineStart } = series;
   const { price } = quote;
   const barMs = INTERVAL_MS[DAY_SERIES_INTERVALS[getSourceId(quote.tickerId)]];
   const tradedAt = quote.updatedAt - quote.delayMin * MINUTE_MS;
@@ -50,5 +54,7 @@ export function extendDaySeries(series: DaySeries, quote: SourceQuote): DaySerie
   if (lastBar.close === price) return series;
   const high = Math.max(lastBar.high, price);
   const low = Math.min(lastBar.low, price);
-  return { ...series, lastBar: { ...lastBar, high, low, close: price } };
+  // V8 gives spread copies many different shapes, which slows down every function that reads bars.
+  const extendedBar = { time: lastBar.time, open: lastBar.open, high, low, close: price };
+  return { completedBars, lastBar: extendedBar, sparklineStart };
 }

@@ -16,9 +16,15 @@ export function packCandles(candles: Candle[]): PackedCandles {
   return packed;
 }
 
-export function unpackCandles(packed: PackedCandles): Candle[] {
+/** Returns the candles from `startIndex` up to, but not including, `endIndex`. */
+export function unpackCandles(
+  packed: PackedCandles,
+  startIndex = 0,
+  endIndex = Number.POSITIVE_INFINITY,
+): Candle[] {
   const candles: Candle[] = [];
-  for (let start = 0; start < packed.length; start += FIELD_COUNT) {
+  const end = Math.min(endIndex * FIELD_COUNT, packed.length);
+  for (let start = startIndex * FIELD_COUNT; start < end; start += FIELD_COUNT) {
     candles.push({
       time: packed[start] as number,
       open: packed[start + 1] as number,
@@ -28,4 +34,16 @@ export function unpackCandles(packed: PackedCandles): Candle[] {
     });
   }
   return candles;
+}
+
+/** Returns how many candles start before `timeMs`. The candles must be sorted by time. */
+export function countCandlesBefore(packed: PackedCandles, timeMs: number): number {
+  let low = 0;
+  let high = packed.length / FIELD_COUNT;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((packed[middle * FIELD_COUNT] as number) < timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { condenseBars, getDayFigures } from "../dayFigures";
+import { accumulateRanges, getDayFigures, selectMidnightBars } from "../dayFigures";
+import { packCandles } from "../packedCandles";
 import { buildCandle } from "./priceTestSupport";
 
 test("takes the range from the bars since midnight and the price", () => {
@@ -12,7 +13,7 @@ test("takes the range from the bars since midnight and the price", () => {
   });
 });
 
-test("condensed bars give the same figures as the bars themselves", () => {
+test("the bars around midnight give the same figures as all bars", () => {
   const price = fc.integer({ min: 1, max: 500 });
   const rows = fc.array(fc.tuple(price, price), { maxLength: 20 });
   fc.assert(
@@ -21,7 +22,22 @@ test("condensed bars give the same figures as the bars themselves", () => {
       const lastBar = buildCandle(40, lastPrice);
       const getFigures = (earlierBars) =>
         getDayFigures([...earlierBars, lastBar], lastPrice, midnightMs);
-      expect(getFigures(condenseBars(bars, midnightMs))).toEqual(getFigures(bars));
+      const midnightBars = selectMidnightBars(packCandles(accumulateRanges(bars)), midnightMs);
+      expect(getFigures(midnightBars)).toEqual(getFigures(bars));
+    }),
+    { seed: 1 },
+  );
+});
+
+test("accumulating again after a new bar equals accumulating once", () => {
+  const price = fc.integer({ min: 1, max: 500 });
+  fc.assert(
+    fc.property(fc.array(price), price, (prices, newPrice) => {
+      const bars = prices.map((open, index) => buildCandle(index, open));
+      const newBar = buildCandle(bars.length, newPrice);
+      expect(accumulateRanges([...accumulateRanges(bars), newBar])).toEqual(
+        accumulateRanges([...bars, newBar]),
+      );
     }),
     { seed: 1 },
   );

@@ -1,5 +1,8 @@
 import fc from "fast-check";
-import { packCandles, unpackCandles } from "../packedCandles";
+import { countCandlesBefore, packCandles, unpackCandles } from "../packedCandles";
+import { buildCandle } from "./priceTestSupport";
+
+const bars = [10, 20, 30].map((time) => buildCandle(time, 100));
 
 test("unpacking restores the candles", () => {
   const price = fc.double({ min: 0, noNaN: true });
@@ -11,4 +14,17 @@ test("unpacking restores the candles", () => {
     }),
     { seed: 1 },
   );
+});
+
+test("unpacks a range that ends after the last candle", () => {
+  expect(unpackCandles(packCandles(bars), 1, 5)).toEqual(bars.slice(1));
+});
+
+test.each([
+  [5, 0],
+  [20, 1],
+  [21, 2],
+  [35, 3],
+])("counts the candles before %d as %d", (timeMs, expectedCount) => {
+  expect(countCandlesBefore(packCandles(bars), timeMs)).toBe(expectedCount);
 });
