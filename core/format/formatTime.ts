@@ -1,11 +1,16 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { MINUTE_MS } from "../time/clock";
-import { getLocalDate } from "../time/localDay";
+import { getLocalDate, getLocalMidnightMs } from "../time/localDay";
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, "0");
+}
 
 /** Formats `timeMs` as 24-hour hh:mm at `tzOffsetMin` minutes east of UTC. */
 export function formatClockTime(timeMs: number, tzOffsetMin: number): string {
-  return new Date(timeMs + tzOffsetMin * MINUTE_MS).toISOString().slice(11, 16);
+  const minutes = Math.floor((timeMs - getLocalMidnightMs(timeMs, tzOffsetMin)) / MINUTE_MS);
+  return `${padTwoDigits(Math.floor(minutes / 60))}:${padTwoDigits(minutes % 60)}`;
 }
 
 /** Formats `timeMs` as hh:mm, preceded by the date if it is not on the day of `nowMs`. */
@@ -19,5 +24,5 @@ export function formatRecentTime(timeMs: number, nowMs: number, tzOffsetMin: num
 /** Formats a duration as m:ss. */
 export function formatCountdown(seconds: number): string {
   const wholeSeconds = Math.max(0, Math.ceil(seconds));
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, "0")}`;
+  return `${Math.floor(wholeSeconds / 60)}:${padTwoDigits(wholeSeconds % 60)}`;
 }

@@ -5,7 +5,7 @@ import { isQuoteStale } from "../prices/isQuoteStale";
 import { type Quote, STALE_AFTER_MS } from "../prices/quote";
 import { scaleSparkline } from "../widgets/scaleSparkline";
 import type { ActivityProps, ActivityTicker, FeaturedTicker, TickerStatus } from "./activityProps";
-import { getChangeTexts, getPriceTexts } from "./formatActivityQuote";
+import { QUOTE_FORMATTERS, type QuoteFormatter } from "./formatActivityQuote";
 import type { PillMode } from "./registration";
 import { getPayloadBytes, truncateForPayload } from "./truncateForPayload";
 
@@ -38,13 +38,14 @@ function getTickerStatus(quote: Quote | undefined, nowMs: number): TickerStatus 
   return quote.delayMin > 0 ? "delayed" : "live";
 }
 
-function buildTicker(tickerId: string, input: ActivityInput): ActivityTicker {
+function buildTicker(
+  tickerId: string,
+  input: ActivityInput,
+  formatter: QuoteFormatter,
+): ActivityTicker {
   const quote = input.getQuote(tickerId);
-  const texts = getPriceTexts(tickerId, quote, input.decimalSeparator);
-  const { compactChange, direction } = getChangeTexts(
-    quote?.changePct ?? null,
-    input.decimalSeparator,
-  );
+  const texts = formatter.getPriceTexts(tickerId, quote);
+  const { compactChange, direction } = formatter.getChangeTexts(quote?.changePct ?? null);
   const ticker: ActivityTicker = {
     symbol: texts.compactSymbol,
     price: texts.columnPrice,
@@ -62,11 +63,12 @@ function buildFeaturedTicker(
   tickerId: string,
   index: number,
   input: ActivityInput,
+  formatter: QuoteFormatter,
 ): FeaturedTicker {
   const quote = input.getQuote(tickerId);
   const updatedAt = quote?.updatedAt ?? input.nowMs;
-  const texts = getPriceTexts(tickerId, quote, input.decimalSeparator);
-  const changeTexts = getChangeTexts(quote?.changePct ?? null, input.decimalSeparator);
+  const texts = formatter.getPriceTexts(tickerId, quote);
+  const changeTexts = formatter.getChangeTexts(quote?.changePct ?? null);
   const { points, baseline } = scaleSparkline(quote?.sparkline ?? [], quote?.dayOpen ?? null);
   // Each field is listed, because spreading is several times slower on the relay's hot path.
   return {
@@ -103,10 +105,11 @@ export function buildActivityProps(input: ActivityInput): ActivityProps {
       `rotationIndex ${rotationIndex} selects no ticker among ${tickerIds.length} tickerIds`,
     );
   }
+  const formatter = QUOTE_FORMATTERS[input.decimalSeparator];
   const props: ActivityProps = {
     pillMode,
-    tickers: tickerIds.map((tickerId) => buildTicker(tickerId, input)),
-    featured: buildFeaturedTicker(featuredId, featuredIndex, input),
+    tickers: tickerIds.map((tickerId) => buildTicker(tickerId, input, formatter)),
+    featured: buildFeaturedTicker(featuredId, featuredIndex, input, formatter),
     url: news ? buildArticleUrl(news.link) : buildDeepLink(getTickerPath(featuredId)),
   };
   if (news) {

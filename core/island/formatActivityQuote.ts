@@ -26,14 +26,11 @@ export interface ChangeTexts {
   direction: Direction;
 }
 
-// The relay formats six quotes for every push. A price is the same in all time zones, and changes
-// repeat across tickers, so each is cached by its own key.
-type Caches<Key, Value> = Record<DecimalSeparator, Map<Key, Value>>;
-const priceCaches: Caches<string, { quote: Quote; texts: PriceTexts }> = {
-  ".": new Map(),
-  ",": new Map(),
-};
-const changeCaches: Caches<number | null, ChangeTexts> = { ".": new Map(), ",": new Map() };
+/** Formats the quotes of a Live Activity for one decimal separator. */
+export interface QuoteFormatter {
+  getPriceTexts(tickerId: string, quote: Quote | undefined): PriceTexts;
+  getChangeTexts(changePct: number | null): ChangeTexts;
+}
 
 function storeInCache<Key, Value>(cache: Map<Key, Value>, key: Key, value: Value): Value {
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
@@ -66,27 +63,43 @@ function hasSamePriceTexts(a: Quote, b: Quote): boolean {
   );
 }
 
-export function getPriceTexts(
-  tickerId: string,
-  quote: Quote | undefined,
-  separator: DecimalSeparator,
-): PriceTexts {
-  const cached = priceCaches[separator].get(tickerId);
-  if (quote && cached && hasSamePriceTexts(quote, cached.quote)) return cached.texts;
-  const texts = formatPriceTexts(tickerId, quote, getLocaleForSeparator(separator));
-  if (quote) storeInCache(priceCaches[separator], tickerId, { quote, texts });
-  return texts;
+function formatChangeTexts(changePct: number | null, locale: string): ChangeTexts {
+  return {
+    change: formatChangePercent(changePct, locale),
+    compactChange: formatCompactChange(changePct, locale),
+    direction: getDirection(changePct),
+  };
 }
 
-export function getChangeTexts(changePct: number | null, separator: DecimalSeparator): ChangeTexts {
-  const basisPoints = changePct && Math.sign(changePct) * Math.round(Math.abs(changePct) * 100);
-  const cached = changeCaches[separator].get(basisPoints);
-  if (cached) return cached;
-  const roundedPct = basisPoints && basisPoints / 100;
+/**
+ * The relay formats six quotes for every push. A price is the same in all time zones, and changes
+ * repeat across tickers, so each is cached by its own key.
+ */
+function createQuoteFormatter(separator: DecimalSeparator): QuoteFormatter {
   const locale = getLocaleForSeparator(separator);
-  return storeInCache(changeCaches[separator], basisPoints, {
-    change: formatChangePercent(roundedPct, locale),
-    compactChange: formatCompactChange(roundedPct, locale),
-    direction: getDirection(roundedPct),
-  });
+  const priceByTickerId = new Map<string, { quote: Quote; texts: PriceTexts }>();
+  const changeByBasisPoints = new Map<number | null, ChangeTexts>();
+
+  return {
+    getPriceTexts(tickerId, quote) {
+      const cached = priceByTickerId.get(tickerId);
+      if (quote && cached && hasSamePriceTexts(quote, cached.quote)) return cached.texts;
+      const texts = formatPriceTexts(tickerId, quote, locale);
+      if (quote) storeInCache(priceByTickerId, tickerId, { quote, texts });
+      return texts;
+    },
+
+    getChangeTexts(changePct) {
+      const basisPoints = changePct && Math.sign(changePct) * Math.round(Math.abs(changePct) * 100);
+      const cached = changeByBasisPoints.get(basisPoints);
+      if (cached) return cached;
+      const texts = formatChangeTexts(basisPoints && basisPoints / 100, locale);
+      return storeInCache(changeByBasisPoints, basisPoints, texts);
+    },
+  };
 }
+
+export const QUOTE_FORMATTERS: Record<DecimalSeparator, QuoteFormatter> = {
+  ".": createQuoteFormatter("."),
+  ",": createQuoteFormatter(","),
+};

@@ -9,6 +9,10 @@ export interface ScaledSparkline {
   baseline: number;
 }
 
+function scalePrice(price: number, low: number, high: number): number {
+  return low === high ? MAX_VALUE / 2 : Math.round(((price - low) / (high - low)) * MAX_VALUE);
+}
+
 /** Samples `prices` evenly, keeping the first and the last, and scales them with `dayOpen`. */
 export function scaleSparkline(
   prices: number[],
@@ -19,13 +23,16 @@ export function scaleSparkline(
   if (pointCount < 2) return { points: [], baseline: 0 };
   const step = (prices.length - 1) / (pointCount - 1);
   const samples: number[] = [];
+  const reference = dayOpen ?? (prices[0] as number);
+  let low = reference;
+  let high = reference;
   for (let index = 0; index < pointCount; index += 1) {
-    samples.push(prices[Math.round(index * step)] as number);
+    const price = prices[Math.round(index * step)] as number;
+    samples.push(price);
+    low = Math.min(low, price);
+    high = Math.max(high, price);
   }
-  const reference = dayOpen ?? (samples[0] as number);
-  const low = Math.min(reference, ...samples);
-  const range = Math.max(reference, ...samples) - low;
-  const scalePrice = (price: number): number =>
-    range === 0 ? MAX_VALUE / 2 : Math.round(((price - low) / range) * MAX_VALUE);
-  return { points: samples.map(scalePrice), baseline: scalePrice(reference) };
+  const points: number[] = [];
+  for (const price of samples) points.push(scalePrice(price, low, high));
+  return { points, baseline: scalePrice(reference, low, high) };
 }

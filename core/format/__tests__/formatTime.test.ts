@@ -1,4 +1,5 @@
-import { formatCountdown, formatRecentTime } from "../formatTime";
+import fc from "fast-check";
+import { formatClockTime, formatCountdown, formatRecentTime } from "../formatTime";
 
 const NOW_MS = Date.parse("2027-01-13T17:00:00Z");
 
@@ -12,4 +13,15 @@ it("adds the date to a time of an earlier local day", () => {
 
 it("rounds a countdown up to the next second", () => {
   expect(formatCountdown(221.2)).toBe("3:42");
+});
+
+it("formats the same clock time as Date at any offset", () => {
+  const offsetMin = fc.integer({ min: -720, max: 840 });
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 4e12 }), offsetMin, (timeMs, tzOffsetMin) => {
+      const expected = new Date(timeMs + tzOffsetMin * 60_000).toISOString().slice(11, 16);
+      expect(formatClockTime(timeMs, tzOffsetMin)).toBe(expected);
+    }),
+    { seed: 1 },
+  );
 });
