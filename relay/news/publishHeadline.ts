@@ -96,6 +96,6 @@ export async function publishHeadline(
       limit: BATCH_SIZE,
       modify: (row) => deliverHeadline(row, headline, clock.getNowMs()),
     });
-    lastDeviceId = rows[BATCH_SIZE - 1]?.deviceId;
+    lastDeviceId = rows.map((row) => row.deviceId).sort()[BATCH_SIZE - 1];
   } while (lastDeviceId);
 }
