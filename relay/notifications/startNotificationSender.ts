@@ -1,4 +1,4 @@
-import { inArray, lte } from "drizzle-orm";
+import { inArray, lte, min } from "drizzle-orm";
 import { SECOND_MS } from "@/core/time/clock";
 import type { ApnsClient } from "@/relay/apns/createApnsClient";
 import type { ApnsEnvironment } from "@/relay/config";
@@ -37,6 +37,17 @@ export function startNotificationSender(
 ): Loop {
   // These survive a database outage, after which delivered notifications must not be sent again.
   const resultsByDeviceId = new Map<string, NotificationResult[]>();
+  // An empty name keeps the statement unnamed, which connection poolers require.
+  const earliestDueQuery = database.queries
+    .select({ dueAt: min(registrations.nextNotificationAt) })
+    .from(registrations)
+    .prepare("");
+
+  /** Usually nothing is due, and this takes one statement where a claim takes three. */
+  async function isNotificationDue(nowMs: number): Promise<boolean> {
+    const [earliest] = await earliestDueQuery.execute();
+    return (earliest?.dueAt ?? Number.POSITIVE_INFINITY) <= nowMs;
+  }
 
   async function claimNotifications(nowMs: number): Promise<Claim[]> {
     const claims: Claim[] = [];
@@ -113,6 +124,7 @@ export function startNotificationSender(
   async function runIteration(): Promise<boolean> {
     await recordResults();
     const nowMs = clock.getNowMs();
+    if (!(await isNotificationDue(nowMs))) return false;
     const claims = await claimNotifications(nowMs);
     await Promise.all(claims.map((claim) => sendClaim(claim, nowMs)));
     await recordResults();
