@@ -2,7 +2,11 @@ import { getBackoffMs } from "@/core/http/getBackoffMs";
 import { MINUTE_MS, SECOND_MS } from "@/core/time/clock";
 import { classifyFailure, type Failure } from "@/relay/apns/classifyFailure";
 import { createSemaphore } from "@/relay/apns/createSemaphore";
-import { type ApnsConnections, openApnsConnections } from "@/relay/apns/openApnsConnections";
+import {
+  type ApnsConnections,
+  type ApnsResponses,
+  openApnsConnections,
+} from "@/relay/apns/openApnsConnections";
 import type { Push, PushOutcome } from "@/relay/apns/push";
 import type { ApnsConfig, ApnsEndpoint } from "@/relay/config";
 import type { RelayContext } from "@/relay/runtime/relayContext";
@@ -65,8 +69,7 @@ export function createApnsChannel(
     }
   }
 
-  async function attemptPush(target: ApnsConnections, push: Push): Promise<Failure | undefined> {
-    const response = await target.sendPush(push);
+  function getFailure({ failed: [response] }: ApnsResponses): Failure | undefined {
     return response && classifyFailure(response, clock.getNowMs());
   }
 
@@ -77,16 +80,7 @@ export function createApnsChannel(
     logger.error({ reason }, "APNs rejected a malformed push");
   }
 
-  async function deliverPush(push: Push): Promise<PushOutcome> {
-    const nowMs = clock.getNowMs();
-    if (nowMs < pausedUntil || nowMs > (push.sendDeadlineAt ?? nowMs)) {
-      counters.increment("apns.dropped");
-      return { type: "unavailable" };
-    }
-    const target = connections;
-    let failure = await attemptPush(target, push);
-    // node-apn has signed a new JWT by now.
-    if (failure?.connectionFault === "expiredJwt") failure = await attemptPush(target, push);
+  function recordResult(target: ApnsConnections, failure: Failure | undefined): PushOutcome {
     // A late response from replaced connections says nothing about the current ones.
     if (target === connections) updateStatus(failure);
     if (failure) reportFailure(failure);
@@ -98,7 +92,18 @@ export function createApnsChannel(
     async sendPush(push) {
       await streams.acquire();
       try {
-        return await deliverPush(push);
+        const nowMs = clock.getNowMs();
+        if (nowMs < pausedUntil || nowMs > (push.sendDeadlineAt ?? nowMs)) {
+          counters.increment("apns.dropped");
+          return { type: "unavailable" };
+        }
+        const target = connections;
+        let failure = getFailure(await target.sendPush(push));
+        // node-apn has signed a new JWT by now.
+        if (failure?.connectionFault === "expiredJwt") {
+          failure = getFailure(await target.sendPush(push));
+        }
+        return recordResult(target, failure);
       } finally {
         streams.release();
       }

@@ -6,9 +6,14 @@ import type { ApnsConfig, ApnsEndpoint } from "@/relay/config";
 
 const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 
+export interface ApnsResponses {
+  /** Empty when APNs accepts the push. */
+  failed: ResponseFailure[];
+}
+
 export interface ApnsConnections {
-  /** Makes one attempt. Resolves to undefined when APNs accepts the push. */
-  sendPush(push: Push): Promise<ResponseFailure | undefined>;
+  /** Makes one attempt. */
+  sendPush(push: Push): Promise<ApnsResponses>;
   close(): Promise<void>;
 }
 
@@ -36,10 +41,7 @@ export function openApnsConnections(config: ApnsConfig, endpoint: ApnsEndpoint):
   });
 
   return {
-    async sendPush(push) {
-      const { failed } = await provider.send(buildNotification(push, config.bundleId), push.token);
-      return failed[0];
-    },
+    sendPush: (push) => provider.send(buildNotification(push, config.bundleId), push.token),
 
     // A peer that has stopped responding never completes the shutdown.
     close: () =>
