@@ -17,7 +17,7 @@ import type { PriceFeed } from "@/relay/prices/createPriceFeed";
 import type { RelayContext } from "@/relay/runtime/relayContext";
 import { type Loop, startLoop } from "@/relay/runtime/startLoop";
 
-const INTERVAL_MS = 500;
+const INTERVAL_MS = 1000;
 const BATCH_SIZE = 200;
 
 interface MarketSnapshot {
@@ -52,7 +52,7 @@ function fireRules(row: RuleRow, locale: string, { tickerById, nowMs }: MarketSn
 }
 
 /**
- * Evaluates all rules in memory twice a second. A triggered rule is evaluated again under its row's
+ * Evaluates all rules in memory once a second. A triggered rule is evaluated again under its row's
  * lock, where the cooldown and the notification are written together, so only one process fires it.
  */
 export function startAlertEvaluator(context: RelayContext, priceFeed: PriceFeed): Loop {

@@ -20,7 +20,8 @@ import { describeError } from "@/relay/runtime/describeError";
 import type { RelayContext } from "@/relay/runtime/relayContext";
 import { type Loop, startLoop } from "@/relay/runtime/startLoop";
 
-const INTERVAL_MS = 200;
+/** A longer interval costs less CPU time per push, and makes pushes later. */
+const INTERVAL_MS = 300;
 const BACKPRESSURE_WAIT_MS = 50;
 const BATCH_SIZE = 500;
 /** Above this many unanswered pushes, due rows wait in the database, for any relay process. */
