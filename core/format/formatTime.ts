@@ -2,10 +2,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { MINUTE_MS } from "../time/clock";
 import { getLocalDate, getLocalMidnightMs } from "../time/localDay";
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, "0");
-}
+import { padTwoDigits } from "./padTwoDigits";
 
 /** Formats `timeMs` as 24-hour hh:mm at `tzOffsetMin` minutes east of UTC. */
 export function formatClockTime(timeMs: number, tzOffsetMin: number): string {

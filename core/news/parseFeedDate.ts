@@ -1,4 +1,5 @@
 import { parseISO } from "date-fns/parseISO";
+import { padTwoDigits } from "../format/padTwoDigits";
 
 const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
 
@@ -32,10 +33,6 @@ const DAY_FIRST_DATE = /^(\d\d?)[ -]([a-z]{3})[a-z]*\.?[ -](\d{4}|\d\d)(?:,? |$)
 const MONTH_FIRST_DATE = /^([a-z]{3})[a-z]*\.? (\d\d?),? /i;
 const TIME = /^(\d\d?)(:\d\d(?::\d\d(?:\.\d+)?)?) ?([ap]m)? ?([a-z]*) ?([+-]\d\d(?::?\d\d)?)?/i;
 
-function padNumber(value: number | string): string {
-  return String(value).padStart(2, "0");
-}
-
 /** Returns the date as yyyy-MM-dd, and the text that follows it. */
 function splitDate(text: string): { isoDate: string; timeText: string } | null {
   const [, isoDate, isoTimeText = ""] = ISO_DATE.exec(text) ?? [];
@@ -47,7 +44,7 @@ function splitDate(text: string): { isoDate: string; timeText: string } | null {
   const month = MONTHS.indexOf(monthName.toLowerCase()) + 1;
   const century = Number(year) < 50 ? "20" : "19";
   return {
-    isoDate: `${year.padStart(4, century)}-${padNumber(month)}-${padNumber(day)}`,
+    isoDate: `${year.padStart(4, century)}-${padTwoDigits(month)}-${padTwoDigits(day)}`,
     timeText,
   };
 }
@@ -58,7 +55,7 @@ function formatIsoTime(timeText: string): string | null {
   if (!hourText) return null;
   const afternoonHours = meridiem?.toLowerCase() === "pm" ? 12 : 0;
   const hour = meridiem ? (Number(hourText) % 12) + afternoonHours : hourText;
-  return `${padNumber(hour)}${minutesText}${offset ?? OFFSET_BY_ZONE[zone.toUpperCase()] ?? "Z"}`;
+  return `${padTwoDigits(hour)}${minutesText}${offset ?? OFFSET_BY_ZONE[zone.toUpperCase()] ?? "Z"}`;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { padTwoDigits } from "../../format/padTwoDigits";
 import { DAY_MS } from "../../time/clock";
 import type { Reading } from "./createConventionReader";
 
@@ -16,7 +17,7 @@ function buildDate([yearText, monthText, dayText]: Parts): string | undefined {
   const century = Number(yearText) < 69 ? "20" : "19";
   const year = yearText.length === 2 ? century + yearText : yearText;
   const timeMs = Date.UTC(Number(year), Number(monthText) - 1, Number(dayText));
-  const date = `${year}-${monthText.padStart(2, "0")}-${dayText.padStart(2, "0")}`;
+  const date = `${year}-${padTwoDigits(monthText)}-${padTwoDigits(dayText)}`;
   return Number.isFinite(timeMs) && new Date(timeMs).toISOString().startsWith(`${date}T`)
     ? date
     : undefined;
