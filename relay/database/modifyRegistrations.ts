@@ -43,7 +43,8 @@ async function lockRows<Key extends ColumnKey>(
       SELECT device_id AS "deviceId", ${columns} FROM registrations
       WHERE ${where ?? sql`true`} ORDER BY ${sql.raw(order)} LIMIT ${limit}
     ) AS locked`);
-  return rows[0]?.batch ?? [];
+  // pg's result stays reachable until a full garbage collection. Removed from it, rows die young.
+  return rows.pop()?.batch ?? [];
 }
 
 async function updateRows<Key extends ColumnKey>(
