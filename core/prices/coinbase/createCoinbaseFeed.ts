@@ -48,6 +48,8 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
   const { client, catalog, webSocketUrl, WebSocket, clock, onQuotes } = options;
   let tickerIds: string[] = [];
   let streamsByProductId = new Map<string, StreamedCoin>();
+  /** The catalog from which the streams were selected. Unset when `tickerIds` has changed since. */
+  let selectedCoins: CoinsByTickerId | undefined;
   let catalogRetry = EXPIRED_DEADLINE;
   let timer: ReturnType<typeof setInterval> | undefined;
 
@@ -88,10 +90,14 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
     onConnect: forgetPrices,
   });
 
+  function isPollDue({ nextPoll }: StreamedCoin): boolean {
+    return isDue(nextPoll, clock.getNowMs());
+  }
+
   async function pollUnconfirmedCoins(): Promise<void> {
-    const nowMs = clock.getNowMs();
-    const due = [...streamsByProductId.values()].filter(({ nextPoll }) => isDue(nextPoll, nowMs));
-    const nextPoll = createDeadline(nowMs, FALLBACK_POLL_MS);
+    const due = [...streamsByProductId.values()].filter(isPollDue);
+    if (due.length === 0) return;
+    const nextPoll = createDeadline(clock.getNowMs(), FALLBACK_POLL_MS);
     for (const stream of due) stream.nextPoll = nextPoll;
     const coins = due.map(({ coin }) => coin);
     const prices = await fetchCoinbasePrices(client, coins, "poll").catch(() => []);
@@ -121,14 +127,19 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
       catalogRetry = createDeadline(clock.getNowMs(), CATALOG_RETRY_MS);
       return;
     }
-    streamsByProductId = selectStreams(coins);
-    socket.synchronize([...streamsByProductId.keys()]);
+    if (coins !== selectedCoins) {
+      selectedCoins = coins;
+      streamsByProductId = selectStreams(coins);
+      socket.setProductIds([...streamsByProductId.keys()]);
+    }
+    socket.checkConnection();
     await pollUnconfirmedCoins();
   }
 
   return {
     setTickerIds(nextTickerIds) {
       tickerIds = nextTickerIds;
+      selectedCoins = undefined;
       if (tickerIds.length > 0) {
         timer ??= setInterval(synchronize, TICK_MS);
         synchronize();
@@ -137,7 +148,7 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
       clearInterval(timer);
       timer = undefined;
       streamsByProductId.clear();
-      socket.synchronize([]);
+      socket.setProductIds([]);
     },
   };
 }

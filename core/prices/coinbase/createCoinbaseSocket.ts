@@ -27,8 +27,10 @@ export interface CoinbaseSocketOptions {
 }
 
 export interface CoinbaseSocket {
-  /** Connects, reconnects, subscribes or closes as needed. Call it on each change and tick. */
-  synchronize(productIds: string[]): void;
+  /** Replaces the subscribed products. An empty list closes the connection. */
+  setProductIds(productIds: string[]): void;
+  /** Connects, or replaces a silent connection, if that is due. Call it on each tick. */
+  checkConnection(): void;
 }
 
 interface Connection {
@@ -116,20 +118,26 @@ export function createCoinbaseSocket(options: CoinbaseSocketOptions): CoinbaseSo
     });
   }
 
+  function checkConnection(): void {
+    if (productIds.length === 0) return;
+    const nowMs = clock.getNowMs();
+    if (!connection) {
+      if (isDue(reconnection, nowMs)) connect();
+    } else if (isDue(silence, nowMs)) {
+      scheduleReconnection();
+    }
+  }
+
   return {
-    synchronize(nextProductIds) {
+    setProductIds(nextProductIds) {
       productIds = nextProductIds;
-      const nowMs = clock.getNowMs();
       if (productIds.length === 0) {
         disconnect();
         reconnection = EXPIRED_DEADLINE;
-      } else if (!connection) {
-        if (isDue(reconnection, nowMs)) connect();
-      } else if (isDue(silence, nowMs)) {
-        scheduleReconnection();
-      } else if (connection.isOpen) {
+      } else if (connection?.isOpen) {
         updateSubscription(connection);
       }
     },
+    checkConnection,
   };
 }

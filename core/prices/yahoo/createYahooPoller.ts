@@ -125,8 +125,9 @@ export function createYahooPoller({ clock, fetchQuotes, onQuotes }: YahooPollerO
   }
 
   function pollDueTickers(): void {
-    pollListedTickers();
     addProbeBudget(PROBE_BUDGET_PER_TICK);
+    if (![...tickers.values()].some(isPollDue)) return;
+    pollListedTickers();
     probeNewTickers();
     retryUnknownTickers();
   }
