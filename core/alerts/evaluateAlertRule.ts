@@ -1,6 +1,7 @@
 import { getChangePct } from "../prices/getChangePct";
 import { MINUTE_MS } from "../time/clock";
-import type { PriceHistory, PriceSample } from "./priceHistory";
+import type { PriceSample } from "./createSampleList";
+import type { PriceHistory } from "./priceHistory";
 
 // A move of exactly the threshold must fire despite floating-point rounding.
 const TOLERANCE_PCT = 1e-9;

@@ -1,6 +1,6 @@
 import { isNotNull } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import type { PriceSample } from "@/core/alerts/priceHistory";
+import type { PriceSample } from "@/core/alerts/createSampleList";
 import type { Registration } from "@/core/island/registration";
 import type { ApnsEnvironment } from "@/relay/config";
 import type { IslandSession, IslandView } from "@/relay/island/islandSession";
