@@ -118,16 +118,6 @@ export function createCoinbaseSocket(options: CoinbaseSocketOptions): CoinbaseSo
     });
   }
 
-  function checkConnection(): void {
-    if (productIds.length === 0) return;
-    const nowMs = clock.getNowMs();
-    if (!connection) {
-      if (isDue(reconnection, nowMs)) connect();
-    } else if (isDue(silence, nowMs)) {
-      scheduleReconnection();
-    }
-  }
-
   return {
     setProductIds(nextProductIds) {
       productIds = nextProductIds;
@@ -138,6 +128,15 @@ export function createCoinbaseSocket(options: CoinbaseSocketOptions): CoinbaseSo
         updateSubscription(connection);
       }
     },
-    checkConnection,
+
+    checkConnection() {
+      if (productIds.length === 0) return;
+      const nowMs = clock.getNowMs();
+      if (!connection) {
+        if (isDue(reconnection, nowMs)) connect();
+      } else if (isDue(silence, nowMs)) {
+        scheduleReconnection();
+      }
+    },
   };
 }

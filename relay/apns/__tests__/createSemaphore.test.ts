@@ -32,3 +32,24 @@ it("keeps a released permit for a later caller", async () => {
 
   expect(holders).toEqual(["a"]);
 });
+
+it("serves a waiter before a caller that arrives after the release", async () => {
+  const semaphore = createSemaphore(1);
+  await semaphore.acquire();
+  const waiters = acquireAll(semaphore, ["a"]);
+  semaphore.release();
+  const laterCallers = acquireAll(semaphore, ["b"]);
+  await flushPromises();
+
+  expect([waiters, laterCallers]).toEqual([["a"], []]);
+});
+
+it("grants every permit that was released in one turn of the event loop", async () => {
+  const semaphore = createSemaphore(2);
+  const holders = acquireAll(semaphore, ["a", "b", "c", "d", "e"]);
+  semaphore.release();
+  semaphore.release();
+  await flushPromises();
+
+  expect(holders).toEqual(["a", "b", "c", "d"]);
+});

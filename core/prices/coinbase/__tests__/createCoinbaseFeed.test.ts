@@ -14,6 +14,7 @@ const COINS = new Map(
   }),
 );
 
+let catalogCoins: typeof COINS;
 let sockets: StubWebSocket[];
 let prices: number[];
 let getJson: jest.Mock;
@@ -49,12 +50,13 @@ async function openFeed(tickerIds = ["crypto:BTC"]) {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  catalogCoins = COINS;
   sockets = [];
   prices = [];
   getJson = jest.fn().mockRejectedValue(new Error("offline"));
   feed = createCoinbaseFeed({
     client: { getJson },
-    catalog: { getCoins: async () => COINS },
+    catalog: { getCoins: async () => catalogCoins },
     webSocketUrl: "ws://127.0.0.1",
     WebSocket: StubWebSocket,
     clock: { getNowMs: () => Date.now() },
@@ -77,6 +79,17 @@ test("sends only the difference when the set changes", async () => {
   await advanceTime(0);
   expect(sockets[0].sentMessages.slice(1)).toMatchObject([
     { type: "unsubscribe", product_ids: ["BTC-USD"] },
+    { type: "subscribe", product_ids: ["ETH-USD"] },
+  ]);
+});
+
+test("subscribes to a product that a refreshed catalog adds", async () => {
+  catalogCoins = new Map([...COINS].slice(0, 1));
+  await openFeed(["crypto:BTC", "crypto:ETH"]);
+  catalogCoins = COINS;
+  await advanceTime(1000);
+  expect(sockets[0].sentMessages).toMatchObject([
+    { type: "subscribe", product_ids: ["BTC-USD"] },
     { type: "subscribe", product_ids: ["ETH-USD"] },
   ]);
 });
