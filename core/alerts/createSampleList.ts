@@ -6,14 +6,14 @@ export interface PriceSample {
 /** Price samples, oldest first. */
 export interface SampleList {
   /** `sample` must not be earlier than the last sample. */
-  append(sample: PriceSample): void;
+  appendSample(sample: PriceSample): void;
   /** Returns the last sample at or before `timeMs`. */
   findSampleAt(timeMs: number): PriceSample | undefined;
   /** Deletes the samples that precede `findSampleAt(timeMs)`. */
   deleteSupersededSamples(timeMs: number): void;
   getLastSample(): PriceSample | undefined;
   getSamples(): PriceSample[];
-  getCount(): number;
+  getSampleCount(): number;
 }
 
 const SPARE_CAPACITY = 256;
@@ -52,7 +52,7 @@ export function createSampleList(initialSamples: PriceSample[] = []): SampleList
   }
 
   return {
-    append({ time, price }) {
+    appendSample({ time, price }) {
       if (endIndex === times.length) {
         times = copyWithSpareCapacity(times);
         prices = copyWithSpareCapacity(prices);
@@ -76,6 +76,6 @@ export function createSampleList(initialSamples: PriceSample[] = []): SampleList
     getLastSample: () => (endIndex > startIndex ? getSample(endIndex - 1) : undefined),
     getSamples: () =>
       Array.from({ length: endIndex - startIndex }, (_, offset) => getSample(startIndex + offset)),
-    getCount: () => endIndex - startIndex,
+    getSampleCount: () => endIndex - startIndex,
   };
 }

@@ -46,11 +46,11 @@ export function createPriceHistory(): PriceHistory {
       if (nowMs <= confirmedAt) return;
       const last = samples.getLastSample();
       if (!last || nowMs - confirmedAt > STALE_AFTER_MS) {
-        if (last) samples.append({ time: confirmedAt + 1, price: UNKNOWN_PRICE });
-        samples.append({ time: nowMs, price });
+        if (last) samples.appendSample({ time: confirmedAt + 1, price: UNKNOWN_PRICE });
+        samples.appendSample({ time: nowMs, price });
         hasNewGap = true;
       } else if (price !== last.price && nowMs - last.time >= MIN_SAMPLE_SPACING_MS) {
-        samples.append({ time: nowMs, price });
+        samples.appendSample({ time: nowMs, price });
       }
       confirmedAt = nowMs;
       samples.deleteSupersededSamples(confirmedAt - RETENTION_MS);
@@ -74,6 +74,6 @@ export function createPriceHistory(): PriceHistory {
       hasNewGap = false;
     },
 
-    getSampleCount: () => samples.getCount(),
+    getSampleCount: () => samples.getSampleCount(),
   };
 }

@@ -11,13 +11,11 @@ export interface Semaphore {
 export function createSemaphore(permitCount: number): Semaphore {
   const waiters: (() => void)[] = [];
   let freeCount = permitCount;
-  let isGrantScheduled = false;
 
   function grantPermits(): void {
-    isGrantScheduled = false;
-    const granted = waiters.splice(0, freeCount);
-    freeCount -= granted.length;
-    for (const resolve of granted) resolve();
+    const grantedWaiters = waiters.splice(0, freeCount);
+    freeCount -= grantedWaiters.length;
+    for (const resolve of grantedWaiters) resolve();
   }
 
   return {
@@ -31,9 +29,8 @@ export function createSemaphore(permitCount: number): Semaphore {
 
     release() {
       freeCount += 1;
-      if (isGrantScheduled || waiters.length === 0) return;
-      isGrantScheduled = true;
-      setImmediate(grantPermits);
+      // The first free permit schedules the grant, which includes those released until it runs.
+      if (freeCount === 1 && waiters.length > 0) setImmediate(grantPermits);
     },
   };
 }

@@ -43,7 +43,8 @@ async function lockRows<Key extends ColumnKey>(
       SELECT device_id AS "deviceId", ${columns} FROM registrations
       WHERE ${where ?? sql`true`} ORDER BY ${sql.raw(order)} LIMIT ${limit}
     ) AS locked`);
-  // pg's result stays reachable until a full garbage collection. Removed from it, rows die young.
+  // pg's result stays reachable until a full garbage collection. Removing the batch from it lets a
+  // minor collection free the rows.
   return rows.pop()?.batch ?? [];
 }
 

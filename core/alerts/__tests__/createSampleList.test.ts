@@ -35,7 +35,7 @@ it("keeps a sliding window of samples while its arrays are replaced", () => {
       const samples = buildSamples(sampleCount);
       const list = createSampleList();
       for (const sample of samples) {
-        list.append(sample);
+        list.appendSample(sample);
         list.deleteSupersededSamples(sample.time - windowSize * 10);
       }
       expect(list.getSamples()).toEqual(samples.slice(-windowSize - 1));

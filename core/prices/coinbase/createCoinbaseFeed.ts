@@ -49,7 +49,7 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
   let tickerIds: string[] = [];
   let streamsByProductId = new Map<string, StreamedCoin>();
   /** The catalog from which the streams were selected. Unset when `tickerIds` has changed since. */
-  let selectedCoins: CoinsByTickerId | undefined;
+  let appliedCatalog: CoinsByTickerId | undefined;
   let catalogRetry = EXPIRED_DEADLINE;
   let timer: ReturnType<typeof setInterval> | undefined;
 
@@ -90,14 +90,11 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
     onConnect: forgetPrices,
   });
 
-  function isPollDue({ nextPoll }: StreamedCoin): boolean {
-    return isDue(nextPoll, clock.getNowMs());
-  }
-
   async function pollUnconfirmedCoins(): Promise<void> {
-    const due = [...streamsByProductId.values()].filter(isPollDue);
+    const nowMs = clock.getNowMs();
+    const due = [...streamsByProductId.values()].filter(({ nextPoll }) => isDue(nextPoll, nowMs));
     if (due.length === 0) return;
-    const nextPoll = createDeadline(clock.getNowMs(), FALLBACK_POLL_MS);
+    const nextPoll = createDeadline(nowMs, FALLBACK_POLL_MS);
     for (const stream of due) stream.nextPoll = nextPoll;
     const coins = due.map(({ coin }) => coin);
     const prices = await fetchCoinbasePrices(client, coins, "poll").catch(() => []);
@@ -127,8 +124,8 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
       catalogRetry = createDeadline(clock.getNowMs(), CATALOG_RETRY_MS);
       return;
     }
-    if (coins !== selectedCoins) {
-      selectedCoins = coins;
+    if (coins !== appliedCatalog) {
+      appliedCatalog = coins;
       streamsByProductId = selectStreams(coins);
       socket.setProductIds([...streamsByProductId.keys()]);
     }
@@ -139,7 +136,7 @@ export function createCoinbaseFeed(options: CoinbaseFeedOptions): QuoteFeed {
   return {
     setTickerIds(nextTickerIds) {
       tickerIds = nextTickerIds;
-      selectedCoins = undefined;
+      appliedCatalog = undefined;
       if (tickerIds.length > 0) {
         timer ??= setInterval(synchronize, TICK_MS);
         synchronize();
